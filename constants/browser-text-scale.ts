@@ -1,0 +1,2 @@
+/** Phones scale text by themselves. */
+export const BROWSER_TEXT_SCALE: number = 1;

@@ -1,0 +1,30 @@
+import type { TextStyle } from 'react-native';
+
+export interface TypeStep {
+  size: number;
+  weight: TextStyle['fontWeight'];
+  tracking?: number;
+  /** Text that is large already, or sits in a toast, between arrows or in a row of seven, stops growing here. */
+  maxScale?: number;
+}
+
+const steps = {
+  hero: { size: 40, weight: '700', tracking: -1, maxScale: 1.4 },
+  title: { size: 20, weight: '700', tracking: -0.3, maxScale: 1.2 },
+  figure: { size: 20, weight: '700', tracking: -0.3 },
+  heading: { size: 16, weight: '600', tracking: -0.2 },
+  period: { size: 16, weight: '600', tracking: -0.2, maxScale: 1.4 },
+  input: { size: 16, weight: '400' },
+  strong: { size: 14, weight: '600' },
+  body: { size: 14, weight: '400' },
+  tile: { size: 13, weight: '600', tracking: -0.1 },
+  detail: { size: 13, weight: '400' },
+  caption: { size: 12, weight: '400' },
+  section: { size: 12, weight: '600', tracking: 0.5 },
+  small: { size: 13, weight: '500', maxScale: 1.5 },
+  smallest: { size: 12, weight: '400', maxScale: 1.5 },
+  smallStrong: { size: 13, weight: '700', tracking: -0.2, maxScale: 1.5 },
+} satisfies Record<string, TypeStep>;
+
+export type TextVariant = keyof typeof steps;
+export const TYPE_SCALE: Record<TextVariant, TypeStep> = steps;

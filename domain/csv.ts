@@ -1,0 +1,35 @@
+import type { CalendarDate } from './dates';
+import { roundGrams } from './grams';
+import { dayState, type Entry, type RecordedDay } from './records';
+
+// The byte-order mark tells Excel that the file is UTF-8.
+export const CSV_HEADER =
+  '\uFEFFdate,time,label,volume_ml,abv_percent,pure_alcohol_g,day_state\r\n';
+
+export function csvFileName(today: CalendarDate): string {
+  return `alcohol_log_${today.replaceAll('-', '')}.csv`;
+}
+
+function labelField(label: string): string {
+  // Japanese spreadsheets also start a formula on the full-width signs.
+  const text = /^[=+\-@＝＋－＠]/.test(label) ? `'${label}` : label;
+  // Many spreadsheets split on semicolons too, which would let a formula start mid-label.
+  return /[",;]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
+
+function entryLine({ date, time, label, volumeMl, abvPercent, grams }: Entry): string {
+  const amounts = `${volumeMl},${abvPercent},${roundGrams(grams, 2)}`;
+  return `${date},${time},${labelField(label)},${amounts},logged\r\n`;
+}
+
+/** The lines of `days`, given all their entries. Both are in date order. */
+export function csvLines(days: readonly RecordedDay[], entries: readonly Entry[]): string {
+  let lines = '';
+  let written = 0;
+  for (const day of days) {
+    if (dayState(day) === 'alcohol_free') lines += `${day.date},,,,,,alcohol_free\r\n`;
+    for (const entry of entries.slice(written, written + day.drinkCount)) lines += entryLine(entry);
+    written += day.drinkCount;
+  }
+  return lines;
+}

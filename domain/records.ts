@@ -1,0 +1,53 @@
+import type { CalendarDate, ClockTime, WeekStart } from './dates';
+
+export interface Drink {
+  label: string;
+  volumeMl: number;
+  abvPercent: number;
+}
+
+export interface Entry extends Drink {
+  id: string;
+  date: CalendarDate;
+  time: ClockTime;
+  /** Unrounded. */
+  grams: number;
+}
+
+export interface Preset extends Drink {
+  id: string;
+  /** Set on shipped presets, and kept through edits. */
+  defaultKey: string | null;
+}
+
+export interface Settings {
+  dailyGoalG: number | null;
+  weeklyGoalG: number | null;
+  weekStart: WeekStart;
+  unlocked: boolean;
+  unlockCheckedAt: number | null;
+}
+
+/** A logged or alcohol-free day. A blank day has no record. */
+export interface RecordedDay {
+  date: CalendarDate;
+  /** 0 only on an alcohol-free day. */
+  drinkCount: number;
+  /** Unrounded. */
+  grams: number;
+}
+
+export type DayState = 'logged' | 'alcohol_free' | 'blank';
+
+export function dayState(day: RecordedDay | undefined): DayState {
+  if (day === undefined) return 'blank';
+  return day.drinkCount > 0 ? 'logged' : 'alcohol_free';
+}
+
+export function isSameDrink(a: Drink, b: Drink): boolean {
+  return (
+    a.label.toLowerCase() === b.label.toLowerCase() &&
+    a.volumeMl === b.volumeMl &&
+    a.abvPercent === b.abvPercent
+  );
+}

@@ -1,0 +1,64 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+export type Parsed<Value, Problem> = { ok: true; value: Value } | { ok: false; problem: Problem };
+
+export type NumberProblem =
+  'missing' | 'tooLong' | 'notANumber' | 'thousands' | 'decimals' | 'outOfRange';
+
+export const MAX_LABEL_CHARACTERS = 40;
+/** In UTF-16 units: room for 40 of the longest emoji. Longer text is refused unread. */
+export const MAX_TYPED_LENGTH = 1000;
+
+export const NUMBER_RULES = {
+  ml: { min: 0.1, max: 5000, unit: /(ml|㎖)$/ },
+  abv: { min: 0, max: 100, unit: /(% ?(abv|vol\.?)?|abv)$/ },
+  goal: { min: 0.1, max: 1000, unit: /(g|grams?)$/ },
+} as const;
+export type NumberKind = keyof typeof NUMBER_RULES;
+
+/** Phone keypads type the digits and marks of the user's own script. */
+function toAscii(text: string): string {
+  return text
+    .replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[०-९০-৯]/g, (digit) => String((digit.charCodeAt(0) % 16) - 6))
+    .replace(/[,、。٫]/g, '.')
+    .replace(/−/g, '-')
+    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
+    .replace(/\s+/g, ' ');
+}
+
+export function parseNumber(kind: NumberKind, typed: string): Parsed<number, NumberProblem> {
+  if (typed.length > MAX_TYPED_LENGTH) return { ok: false, problem: 'tooLong' };
+  const { min, max, unit } = NUMBER_RULES[kind];
+  const text = toAscii(typed).trim().toLowerCase();
+  if (text === '') return { ok: false, problem: 'missing' };
+
+  const digits = text.replace(unit, '').trim();
+  // "1,000" is a thousand in one country and one in the next, so it is never guessed.
+  if (/^[1-9]\d{0,2}([. '’]\d{3})+(\.\d*)?$/.test(digits)) {
+    return { ok: false, problem: 'thousands' };
+  }
+  if (!/^[+-]?(\d+\.?\d*|\.\d+)$/.test(digits)) return { ok: false, problem: 'notANumber' };
+  if (/\.\d0*[1-9]/.test(digits)) return { ok: false, problem: 'decimals' };
+
+  const value = Number(digits);
+  if (digits.startsWith('-') || value < min || value > max) {
+    return { ok: false, problem: 'outOfRange' };
+  }
+  return { ok: true, value };
+}
+
+/** A blank goal is no goal. */
+export function parseGoal(typed: string): Parsed<number | null, NumberProblem> {
+  const goal = parseNumber('goal', typed);
+  return !goal.ok && goal.problem === 'missing' ? { ok: true, value: null } : goal;
+}
+
+export function parseLabel(typed: string): Parsed<string, 'tooLong'> {
+  if (typed.length > MAX_TYPED_LENGTH) return { ok: false, problem: 'tooLong' };
+  const label = typed.replace(/\r\n|[\p{Cc}\p{Cs}\u2028\u2029]/gu, ' ').trim();
+  return countGraphemes(label) > MAX_LABEL_CHARACTERS
+    ? { ok: false, problem: 'tooLong' }
+    : { ok: true, value: label };
+}
