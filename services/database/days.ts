@@ -1,0 +1,40 @@
+import type { CalendarDate, DateSpan } from '@/domain/dates';
+import type { RecordedDay } from '@/domain/records';
+
+import type { Sql } from './connection';
+
+export interface DayMark {
+  date: CalendarDate;
+  createdAt: number;
+}
+
+/** The source of every total, oldest day first. It reads the date index and no entry rows. */
+export function readDays(sql: Sql, { from, to }: DateSpan): Promise<RecordedDay[]> {
+  return sql.all<RecordedDay>(
+    `SELECT date, count(*) AS drinkCount, sum(grams) AS grams
+     FROM entry WHERE date BETWEEN ?1 AND ?2 GROUP BY date
+     UNION ALL
+     SELECT date, 0, 0 FROM day_mark WHERE date BETWEEN ?1 AND ?2
+     ORDER BY date`,
+    [from, to],
+  );
+}
+
+/** Resolves to false, and writes nothing, when the day has entries. */
+export async function insertMark(sql: Sql, { date, createdAt }: DayMark): Promise<boolean> {
+  const changed = await sql.run(
+    `INSERT OR REPLACE INTO day_mark (date, createdAt)
+     SELECT ?1, ?2 WHERE NOT EXISTS (SELECT 1 FROM entry WHERE date = ?1)`,
+    [date, createdAt],
+  );
+  return changed > 0;
+}
+
+/** Resolves to the mark that was removed, if there was one. */
+export async function deleteMark(sql: Sql, date: CalendarDate): Promise<DayMark | undefined> {
+  const [mark] = await sql.all<DayMark>(
+    'DELETE FROM day_mark WHERE date = ? RETURNING date, createdAt',
+    [date],
+  );
+  return mark;
+}

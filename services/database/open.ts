@@ -1,0 +1,24 @@
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+
+import { excludeFromBackup } from '@/modules/backup-exclusion';
+
+import { Connection } from './connection';
+import { pendingMigrations } from './migrations';
+import { appendShippedPresets } from './presets';
+import { claimSeeding } from './settings';
+
+export const DATABASE_NAME = 'alcohol-log.db';
+
+/** Opens the log. Migrating and seeding are one transaction, so neither can be left half done. */
+export async function openConnection(): Promise<Connection> {
+  await excludeFromBackup(String(defaultDatabaseDirectory));
+  const connection = new Connection(await openDatabaseAsync(DATABASE_NAME));
+  const scripts = await connection.read(pendingMigrations);
+  if (scripts.length > 0) {
+    await connection.write(async (sql) => {
+      for (const script of scripts) await sql.script(script);
+      if (await claimSeeding(sql)) await appendShippedPresets(sql);
+    });
+  }
+  return connection;
+}

@@ -1,0 +1,24 @@
+export type StorageFailureKind = 'damaged' | 'newer' | 'openElsewhere' | 'unavailable';
+
+/** The log cannot be used, and was left as it was. */
+export class StorageFailure extends Error {
+  constructor(
+    readonly kind: StorageFailureKind,
+    cause?: unknown,
+  ) {
+    super(`Storage failure: ${kind}`, { cause });
+  }
+}
+
+// expo-sqlite passes on SQLite's and the browser's messages, but not their codes.
+export function toStorageFailure(error: unknown): StorageFailure {
+  if (error instanceof StorageFailure) return error;
+  const message = String(error);
+  if (/malformed|not a database/.test(message)) return new StorageFailure('damaged', error);
+  if (/NoModificationAllowed/.test(message)) return new StorageFailure('openElsewhere', error);
+  return new StorageFailure('unavailable', error);
+}
+
+export function isStorageFull(error: unknown): boolean {
+  return /disk is full|QuotaExceeded/.test(String(error));
+}
