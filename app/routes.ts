@@ -1,0 +1,24 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Routes = {
+  Today: undefined;
+  /** Without an id, a form makes a new record. */
+  EntryEdit: { entryId?: string };
+  Calendar: undefined;
+  Presets: undefined;
+  PresetEdit: { presetId?: string };
+  Settings: undefined;
+  UnlockSheet: undefined;
+  RangeSummary: undefined;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+// Types `useNavigation` everywhere, with no import of app/ from below.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

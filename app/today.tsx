@@ -1,0 +1,47 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DayCard } from '@/components/today/DayCard';
+import { DayStepper } from '@/components/today/DayStepper';
+import { EntryList } from '@/components/today/EntryList';
+import { MarkControl } from '@/components/today/MarkControl';
+import { PresetGrid } from '@/components/today/PresetGrid';
+import { TodayHeader } from '@/components/today/TodayHeader';
+import { Page } from '@/components/ui/Page';
+import { SPACE } from '@/constants/metrics';
+import { useTodayActions } from '@/hooks/use-today-actions';
+import { dismissToast } from '@/utils/toast';
+
+import type { RouteProps } from './routes';
+
+export function TodayPage({ navigation }: RouteProps<'Today'>): ReactNode {
+  const { error, log, step, returnToToday, mark, unmark } = useTodayActions();
+
+  useEffect(() => hideSplash(), []);
+  // Elsewhere the toast would cover the screen's main button.
+  useEffect(() => navigation.addListener('blur', dismissToast), [navigation]);
+
+  return (
+    <Page error={error}>
+      <EntryList
+        header={
+          <View style={styles.sections}>
+            <View style={styles.top}>
+              <TodayHeader />
+              <DayStepper onStep={step} onReturnToToday={returnToToday} />
+              <DayCard />
+            </View>
+            <PresetGrid onLog={log} />
+            <MarkControl onMark={mark} onUnmark={unmark} />
+          </View>
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACE.md, paddingBottom: SPACE.md },
+  top: { gap: SPACE.xs },
+});

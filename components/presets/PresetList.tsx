@@ -1,0 +1,62 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { AppText } from '@/components/ui/AppText';
+import { Section } from '@/components/ui/Section';
+import { PAGE_MARGIN, SPACE } from '@/constants/metrics';
+import type { Preset } from '@/domain/records';
+import { useLog } from '@/hooks/use-log';
+import { text } from '@/locales/en';
+
+import { PresetRow, type PresetRowActions } from './PresetRow';
+
+interface PresetListProps extends PresetRowActions {
+  footer: ReactElement;
+}
+
+/** The only user of the gesture libraries, which is why it is loaded apart from the app. */
+export default function PresetList({ footer, ...actions }: PresetListProps): ReactNode {
+  const presets = useLog((snapshot) => snapshot.presets);
+  // The list keeps a dropped row where it fell, so a failed save has to start it afresh.
+  const [failedDrops, setFailedDrops] = useState(0);
+
+  const saveDrop = async ({ from, to }: DragEndParams<Preset>): Promise<void> => {
+    const preset = presets[from];
+    if (!preset || from === to) return;
+    if (!(await actions.onMove(preset, to - from))) setFailedDrops((count) => count + 1);
+  };
+
+  return (
+    <GestureHandlerRootView>
+      <DraggableFlatList
+        key={failedDrops}
+        data={presets}
+        keyExtractor={(preset) => preset.id}
+        renderItem={({ item, drag, isActive }) => (
+          <PresetRow preset={item} lifted={isActive} onLift={drag} {...actions} />
+        )}
+        onDragEnd={(drop) => void saveDrop(drop)}
+        // Leaves sideways swipes to the rows.
+        activationDistance={10}
+        containerStyle={styles.fill}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <Section title={text.presets.section}>
+            <AppText variant="detail" tone="muted" style={styles.hint}>
+              {presets.length === 0 ? text.presets.empty : text.presets.hint}
+            </AppText>
+          </Section>
+        }
+        ListFooterComponent={footer}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACE.sm },
+  hint: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.md },
+});

@@ -1,0 +1,37 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BUTTON_HEIGHT, PAGE_MARGIN, SPACE } from '@/constants/metrics';
+import type { Entry } from '@/domain/records';
+import { useLog } from '@/hooks/use-log';
+
+import { EntryRow } from './EntryRow';
+
+// Holding the first row still would scroll the grid away from under the thumb.
+const NO_ANCHORING = { disabled: true };
+
+const renderEntry = ({ item }: { item: Entry }): ReactElement => <EntryRow {...item} />;
+
+/**
+ * Scrolls the whole of Today. Rows are keyed by position: keyed by id, a new first row would
+ * come last for a keyboard or a screen reader.
+ */
+export function EntryList({ header }: { header: ReactElement }): ReactNode {
+  const entries = useLog((snapshot) => snapshot.entries);
+  return (
+    <FlashList
+      data={entries}
+      renderItem={renderEntry}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row can scroll clear of the toast.
+  content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: BUTTON_HEIGHT + SPACE.xl },
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { SPACE } from '@/constants/metrics';
+import { text } from '@/locales/en';
+
+export function TodayHeader(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="title" style={styles.title}>
+        {text.appName}
+      </AppText>
+      <IconButton
+        icon="calendar-outline"
+        label={text.calendar.title}
+        onPress={() => navigation.navigate('Calendar')}
+      />
+      <IconButton
+        icon="list-outline"
+        label={text.presets.title}
+        onPress={() => navigation.navigate('Presets')}
+      />
+      <IconButton
+        icon="settings-outline"
+        label={text.settings.title}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.sm },
+  title: { flex: 1 },
+});

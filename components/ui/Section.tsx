@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/metrics';
+
+import { AppText } from './AppText';
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="section" tone="muted" style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.sm, paddingTop: SPACE.sm },
+  title: { textTransform: 'uppercase', paddingHorizontal: SPACE.xs },
+});

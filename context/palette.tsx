@@ -1,0 +1,31 @@
+import { createContext, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { type Palette, PALETTES } from '@/constants/palette';
+
+import { useRequiredContext } from './required-context';
+
+const PaletteContext = createContext<Palette | null>(null);
+
+export function PaletteProvider({ children }: { children: ReactNode }): ReactNode {
+  const palette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  return <PaletteContext value={palette}>{children}</PaletteContext>;
+}
+
+export function usePalette(): Palette {
+  return useRequiredContext(PaletteContext, 'PaletteProvider');
+}
+
+/** Makes a hook for styles that use colours. Each scheme's sheet is built once, on first use. */
+export function paletteStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  describe: (palette: Palette) => Styles,
+): () => Styles {
+  const sheets: Partial<Record<Palette['scheme'], Styles>> = {};
+  const sheetFor = (palette: Palette): Styles =>
+    (sheets[palette.scheme] ??= StyleSheet.create(describe(palette)));
+
+  return function useStyles(): Styles {
+    'use no memo';
+    return sheetFor(usePalette());
+  };
+}

@@ -1,0 +1,22 @@
+import { pureAlcoholGrams } from '@/domain/grams';
+import { text } from '@/locales/en';
+import type { Receipt } from '@/stores/entry-actions';
+import type { LogStore } from '@/stores/log-store';
+import { confirmByTouch } from '@/utils/haptics';
+import { presentToast } from '@/utils/toast';
+
+/** Tells the user that an entry has been committed. */
+export function confirmReceipt(
+  store: LogStore,
+  { entry, removedMark }: Receipt,
+  verb: 'logged' | 'saved',
+  onUndo?: () => void,
+): void {
+  const today = store.getSnapshot().now.date;
+  const details: string[] = [];
+  if (entry.date !== today) details.push(text.dates.relative(entry.date, today));
+  if (removedMark) details.push(text.toast.markRemoved);
+
+  confirmByTouch();
+  presentToast({ message: text.toast[verb](entry, pureAlcoholGrams(entry)), details, onUndo });
+}
