@@ -9,7 +9,7 @@ const LAYERS = ['app', 'components', 'hooks', 'context', 'stores', 'services', '
 const LEAVES = ['constants', 'locales', 'utils'];
 
 const JEST_FILES = ['**/*.test.{ts,tsx}', 'testing/**'];
-const TEST_FILES = [...JEST_FILES, 'e2e/**', 'bench/**'];
+const TEST_FILES = [...JEST_FILES, 'e2e/**', 'bench/**', 'scripts/**'];
 
 const folders = (names) => names.map((name) => `./${name}`);
 const zones = [

@@ -1,12 +1,15 @@
 import { loadStoreBilling } from '@/modules/store-billing';
 
 import type { Billing } from './billing';
-import { ScriptedBilling } from './scripted-billing';
+import type * as StandIn from './scripted-billing';
 import { StoreBilling } from './store-billing';
 
 /** The stand-in starts from the cached unlock, which is how it remembers a test purchase. */
 export function chooseBilling(cachedUnlock: boolean): Billing {
-  return __DEV__
-    ? new ScriptedBilling({ owned: cachedUnlock })
-    : new StoreBilling(loadStoreBilling());
+  if (__DEV__) {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would ship it
+    const { ScriptedBilling } = require('./scripted-billing') as typeof StandIn;
+    return new ScriptedBilling({ owned: cachedUnlock });
+  }
+  return new StoreBilling(loadStoreBilling());
 }
