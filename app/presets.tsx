@@ -1,6 +1,6 @@
-import { lazy, type ReactNode, Suspense, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
+import { DeferredPresetList } from '@/components/presets/DeferredPresetList';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Page } from '@/components/ui/Page';
@@ -13,8 +13,6 @@ import { text } from '@/locales/en';
 import { movePreset, removePreset, restoreShippedPresets } from '@/stores/preset-actions';
 
 import type { RouteProps } from './routes';
-
-const PresetList = lazy(() => import('@/components/presets/PresetList'));
 
 export function PresetsPage({ navigation }: RouteProps<'Presets'>): ReactNode {
   const { store } = useServices();
@@ -45,17 +43,15 @@ export function PresetsPage({ navigation }: RouteProps<'Presets'>): ReactNode {
       mainButton={<Button kind="main" label={text.presets.add} onPress={() => openForm()} />}
     >
       <TitleBar title={text.presets.title} />
-      <Suspense fallback={<View style={styles.fill} />}>
-        <PresetList
-          onEdit={(preset) => openForm(preset.id)}
-          onDelete={askToDelete}
-          onMove={(preset, places) => attempt(() => movePreset(store, preset.id, places))}
-          footer={<Button label={text.presets.restore} onPress={restore} />}
-        />
-      </Suspense>
+
+      <DeferredPresetList
+        onEdit={(preset) => openForm(preset.id)}
+        onDelete={askToDelete}
+        onMove={(preset, places) => attempt(() => movePreset(store, preset.id, places))}
+        footer={<Button label={text.presets.restore} onPress={restore} />}
+      />
+
       <ConfirmDialog question={question} onClose={() => setQuestion(null)} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

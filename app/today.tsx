@@ -2,6 +2,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { prefetchPresetList } from '@/components/presets/DeferredPresetList';
 import { DayCard } from '@/components/today/DayCard';
 import { DayStepper } from '@/components/today/DayStepper';
 import { EntryList } from '@/components/today/EntryList';
@@ -18,7 +19,10 @@ import type { RouteProps } from './routes';
 export function TodayPage({ navigation }: RouteProps<'Today'>): ReactNode {
   const { error, log, step, returnToToday, mark, unmark } = useTodayActions();
 
-  useEffect(() => hideSplash(), []);
+  useEffect(() => {
+    hideSplash();
+    prefetchPresetList();
+  }, []);
   // Elsewhere the toast would cover the screen's main button.
   useEffect(() => navigation.addListener('blur', dismissToast), [navigation]);
 

@@ -17,7 +17,6 @@ const MONTHS =
 
 const weekdayName = (date: CalendarDate): string => WEEKDAYS[weekdayOf(date)] ?? '';
 const monthName = (date: CalendarDate): string => MONTHS[dateParts(date).month - 1] ?? '';
-const monthAndYear = (date: CalendarDate): string => `${monthName(date)} ${dateParts(date).year}`;
 
 /** "6 Jan", with the year when it is not this one. */
 function dayAndMonth(date: CalendarDate, today?: CalendarDate): string {
@@ -60,17 +59,18 @@ export const text = {
 
   dates: {
     withYear: (date: CalendarDate): string => dayAndMonth(date),
-    monthAndYear,
+    monthAndYear: (date: CalendarDate): string => `${monthName(date)} ${dateParts(date).year}`,
     weekdayInitial: (date: CalendarDate): string => weekdayName(date).charAt(0),
     relative(date: CalendarDate, today: CalendarDate): string {
       if (date === today) return `Today, ${shortDate(date, today)}`;
       if (date === shiftDays(today, -1)) return `Yesterday, ${shortDate(date, today)}`;
       return shortDate(date, today);
     },
+    /** The day and its total come together, as a cell shows them, so voice control finds it. */
     spokenDay(date: CalendarDate, day: RecordedDay | undefined): string {
-      const total = day && dayState(day) === 'logged' ? `, ${grams(day.grams)}` : '';
-      const fullDate = `${weekdayName(date)} ${dateParts(date).day} ${monthAndYear(date)}`;
-      return `${fullDate}: ${describeDay(day)}${total}`;
+      const total = day && dayState(day) === 'logged' ? `${grams(day.grams)}, ` : '';
+      const name = `${weekdayName(date)}, ${monthName(date)} ${dateParts(date).day}`;
+      return `${name}: ${total}${describeDay(day)}`;
     },
   },
 
@@ -105,7 +105,7 @@ export const text = {
     removeMark: 'Remove mark',
     afterToday: 'This date is after today, so nothing new can be recorded on it.',
     spokenEntry: (entry: Entry): string =>
-      `Edit ${entry.label}, ${spokenAmounts(entry)}, ${grams(entry.grams)}, ${entry.time}`,
+      `Edit ${entry.label}, ${grams(entry.grams)}, ${spokenAmounts(entry)}, ${entry.time}`,
   },
 
   toast: {
@@ -156,6 +156,7 @@ export const text = {
     section: 'Frequent drinks',
     hint: 'Tap to edit, drag to reorder, swipe left to delete. Past entries never change.',
     empty: 'No frequent drinks yet. Add one, or restore the defaults.',
+    notLoaded: 'Could not load this screen. Check the connection and open it again.',
     add: 'Add preset',
     restore: 'Restore defaults',
     restored: (count: number): string =>

@@ -12,12 +12,12 @@ import { text } from '@/locales/en';
 
 import { PresetRow, type PresetRowActions } from './PresetRow';
 
-interface PresetListProps extends PresetRowActions {
+export interface PresetListProps extends PresetRowActions {
   footer: ReactElement;
 }
 
-/** The only user of the gesture libraries, which is why it is loaded apart from the app. */
-export default function PresetList({ footer, ...actions }: PresetListProps): ReactNode {
+/** The gesture root is here, not at the app's root, so that launch does not load its library. */
+export function PresetList({ footer, ...actions }: PresetListProps): ReactNode {
   const presets = useLog((snapshot) => snapshot.presets);
   // The list keeps a dropped row where it fell, so a failed save has to start it afresh.
   const [failedDrops, setFailedDrops] = useState(0);

@@ -90,5 +90,5 @@ const useStyles = paletteStyles(({ card, cardShadow, ink }) => ({
     boxShadow: cardShadow,
   },
   roomy: { paddingLeft: SPACE.md, paddingRight: SPACE.xs },
-  custom: { alignItems: 'center', gap: 0, paddingLeft: 0, paddingRight: 0, backgroundColor: ink },
+  custom: { alignItems: 'center', paddingLeft: 0, paddingRight: 0, backgroundColor: ink },
 }));

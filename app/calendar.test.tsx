@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { drinkOn } from '@/testing/log-file';
+import { button, id, launch, press } from '@/testing/screen';
+import { disk } from '@/testing/sqlite';
+
+const FIGURES = ['month-total', 'month-average', 'month-free-days', 'month-recorded-days'];
+const figures = () => FIGURES.map((testID) => id(testID).props.children);
+
+const LOG = {
+  entries: [
+    drinkOn('2026-12-31', 500),
+    drinkOn('2027-01-01'),
+    drinkOn('2027-01-02', 350, 0),
+    drinkOn('2027-01-07'),
+  ],
+  marks: ['2027-01-03'],
+};
+
+test('cells show a total, a mark or nothing, and the summary stops at today', async () => {
+  await launch({ log: LOG });
+  await press('Calendar');
+  expect(button('Friday, January 1: 14.0 g, 1 drink')).toHaveTextContent('114.0');
+  expect(button('Sunday, January 3: Alcohol-free')).toHaveTextContent('3');
+  expect(button('Monday, January 4: Nothing recorded')).toHaveTextContent('4');
+  expect(button(/^Thursday, January 7/)).toBeEnabled();
+  expect(button(/^Friday, January 8/)).toBeDisabled();
+  expect(figures()).toEqual(['14.0 g', '4.7 g', '1', '3']);
+  expect(screen.getByText(/per recorded day/)).toBeOnTheScreen();
+});
+
+test('the arrows change the month, and a day opens on Today', async () => {
+  await launch({ log: LOG });
+  await press('Calendar');
+  expect(button('Next month')).toBeDisabled();
+  await press('Previous month');
+  await press('Previous month');
+  expect(figures()).toEqual(['0.0 g', '—', '0', '0']);
+  await press('Next month');
+  await press(/^Thursday, December 31/);
+  expect(id('selected-date')).toHaveTextContent('Thu 31 Dec 2026');
+  expect(id('day-total')).toHaveTextContent('20.0 g');
+});
+
+test.each([
+  ['mon', 'MTWTFSS'],
+  ['sun', 'SMTWTFS'],
+])('weeks start on %s', async (weekStart, initials) => {
+  await launch({ log: { settings: { weekStart } } });
+  await press('Calendar');
+  const letters = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true }).slice(-7);
+  expect(letters.map(({ props }) => props.children).join('')).toBe(initials);
+});
+
+test('a month that cannot be read says so, and does not pass for another', async () => {
+  await launch({ log: LOG });
+  await press('Calendar');
+  disk.failNext(/SELECT/);
+  await press('Previous month');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Could not read/);
+  expect(id('month-title')).toHaveTextContent('January 2027');
+});

@@ -1,0 +1,148 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Alert, DeviceEventEmitter, Platform } from 'react-native';
+
+import { drinkOn } from '@/testing/log-file';
+import {
+  answer,
+  button,
+  id,
+  launch,
+  pick,
+  press,
+  settle,
+  tap,
+  type,
+  typeDrink,
+} from '@/testing/screen';
+import { disk } from '@/testing/sqlite';
+import { testClock, TODAY } from '@/testing/store';
+
+const saved = () => disk.contents().entry;
+
+async function openNew(options) {
+  const app = await launch(options);
+  await press('Custom');
+  return app;
+}
+
+async function openSaved(log) {
+  await launch({ log: { entries: [drinkOn(TODAY)], ...log } });
+  await tap(id('entry-row'));
+}
+
+/** Android's back button, and on iOS the one in the title bar. */
+async function goBack() {
+  if (Platform.OS === 'ios') return press('Back');
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await settle();
+}
+
+test('an untouched form disables Save without an error, and an empty % is not 0', async () => {
+  await openNew();
+  await type('field-ml', '350');
+  expect(button('Save')).toBeDisabled();
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(id('grams-preview')).toHaveTextContent('—');
+  expect(id('field-ml')).toHaveProp('inputMode', 'decimal');
+});
+
+test.each([
+  ['field-ml', '0', /more than 0 and at most 5000 ml/],
+  ['field-ml', '1,000', /no thousands separator/],
+  ['field-ml', '33 cl', /number of ml/],
+  ['field-abv', '4.55', /1 decimal place/],
+  ['field-abv', '', /Enter the strength/],
+  ['field-label', 'x'.repeat(41), /40 characters/],
+])('%s refuses %j and names the cause', async (field, typed, message) => {
+  await openSaved();
+  await type(field, typed);
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(button('Save')).toBeDisabled();
+});
+
+test('two quick taps on Save save once, as "Custom"', async () => {
+  await openNew();
+  await typeDrink('187,5', '４．１');
+  expect(id('grams-preview')).toHaveTextContent('6.15 g');
+  const save = button('Save');
+  fireEvent.press(save);
+  await tap(save);
+  expect(saved()).toMatchObject([{ label: 'Custom', volumeMl: 187.5, time: '21:05' }]);
+  expect(id('day-total')).toHaveTextContent('6.2 g');
+  expect(Alert.alert).not.toHaveBeenCalled();
+});
+
+test('a 0 % drink logs the day, and can become a frequent drink', async () => {
+  await openNew();
+  await typeDrink('330', '0', 'Zero');
+  await tap(screen.getByRole('checkbox', { name: 'Save as frequent drink' }));
+  await press('Save');
+  expect(id('day-total')).toHaveTextContent('0.0 g');
+  expect(id('day-state')).toHaveTextContent('1 drink');
+  expect(button('Zero 330 ml, 0 %')).toBeOnTheScreen();
+});
+
+test('the pickers move an entry onto a marked day', async () => {
+  await openSaved({ marks: ['2027-01-04'] });
+  await pick('field-date', new Date(2027, 0, 4, 12));
+  await pick('field-time', new Date(2001, 0, 10, 0, 30));
+  await press('Save');
+  expect(saved()).toMatchObject([{ date: '2027-01-04', time: '00:30' }]);
+  expect(id('toast')).toHaveTextContent(/Mon 4 Jan.*Alcohol-free mark removed/);
+});
+
+test('a future date is refused', async () => {
+  await openSaved();
+  await pick('field-date', new Date(2027, 0, 7, 12));
+  expect(screen.getByRole('alert')).toHaveTextContent('Future dates cannot be recorded');
+  expect(button('Save')).toBeDisabled();
+});
+
+test.each([
+  ['follows the clock', null, { date: '2027-01-07', time: '00:55' }],
+  ['keeps a picked time', new Date(2001, 0, 10, 23, 30), { date: TODAY, time: '23:30' }],
+])('a form left open over midnight %s', async (_name, time, expected) => {
+  const { clock } = await openNew({ clock: testClock(`${TODAY}T23:55`) });
+  await typeDrink('350', '5');
+  if (time) await pick('field-time', time);
+  clock.passHours(1);
+  await press('Save');
+  expect(saved()).toMatchObject([expected]);
+});
+
+test('Delete asks first, and leaves the day blank', async () => {
+  await openSaved();
+  await press('Delete');
+  await answer('Cancel');
+  expect(saved()).toHaveLength(1);
+  await press('Delete');
+  await answer('Delete');
+  expect(id('day-state')).toHaveTextContent('Nothing recorded');
+});
+
+test('a failed save keeps what was typed, and the next one works', async () => {
+  await openNew();
+  await typeDrink('330', '4.5', 'Cider');
+  disk.failNext(/INSERT INTO entry/);
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Could not save/);
+  expect(id('field-label')).toHaveDisplayValue('Cider');
+  await press('Save');
+  expect(id('day-total')).toHaveTextContent('11.9 g');
+});
+
+test('going back asks only when something was changed', async () => {
+  await openSaved();
+  await goBack();
+  expect(Alert.alert).not.toHaveBeenCalled();
+
+  await tap(id('entry-row'));
+  await type('field-ml', '500');
+  await goBack();
+  expect(Alert.alert.mock.lastCall[3]).toMatchObject({ cancelable: true });
+  await answer('Cancel');
+  expect(id('field-ml')).toHaveDisplayValue('500');
+  await goBack();
+  await answer('Discard');
+  expect(id('day-total')).toHaveTextContent('14.0 g');
+});

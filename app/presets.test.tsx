@@ -1,0 +1,81 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { answer, button, id, launch, press, settle, type, typeDrink } from '@/testing/screen';
+import { disk } from '@/testing/sqlite';
+
+const WINE = 'Edit Wine glass, 120 ml, 12 %';
+const labels = () =>
+  disk.query('SELECT label FROM preset ORDER BY sortOrder').map((row) => row.label);
+
+async function openPresets() {
+  await launch();
+  await press('Presets');
+}
+
+async function screenReaderAction(name, actionName) {
+  fireEvent(button(name), 'accessibilityAction', { nativeEvent: { actionName } });
+  await settle();
+}
+
+test('a new preset goes last, with the same rules as an entry', async () => {
+  await openPresets();
+  await press('Add preset');
+  await typeDrink('330', '101', 'Cider');
+  expect(button('Save')).toBeDisabled();
+  await type('field-abv', '4,5');
+  await press('Save');
+  expect(screen.getAllByTestId('preset-row').at(-1)).toHaveTextContent('Cider330 ml · 4.5 %');
+});
+
+test('editing or deleting a preset leaves past entries alone', async () => {
+  await launch();
+  await press('Wine glass 120 ml, 12 %');
+  const before = disk.contents().entry;
+  await press('Presets');
+  await press(WINE);
+  await type('field-ml', '175');
+  await press('Save');
+  await press('Edit Wine glass, 175 ml, 12 %');
+  await press('Delete');
+  await answer('Delete');
+  expect(labels()).not.toContain('Wine glass');
+  expect(disk.contents().entry).toEqual(before);
+});
+
+test('moving and deleting work without gestures', async () => {
+  await openPresets();
+  await screenReaderAction(WINE, 'moveUp');
+  expect(labels().indexOf('Wine glass')).toBe(5);
+  await press(WINE);
+  await press('Move down');
+  await press('Move down');
+  expect(button('Move down')).toBeDisabled();
+  await press('Back');
+  expect(labels().at(-1)).toBe('Wine glass');
+
+  await screenReaderAction(WINE, 'delete');
+  await answer('Delete');
+  expect(screen.getAllByTestId('preset-row')).toHaveLength(7);
+});
+
+test('"Restore defaults" appends what is missing and keeps edits', async () => {
+  await openPresets();
+  await screenReaderAction('Edit Beer, 350 ml, 5 %', 'delete');
+  await answer('Delete');
+  await press(WINE);
+  await type('field-label', 'House red');
+  await press('Save');
+  await press('Restore defaults');
+  await press('Restore defaults');
+  expect(labels().slice(5)).toEqual(['House red', 'Shochu with water', 'Beer']);
+});
+
+test('a failed change shows its error and keeps the list', async () => {
+  await openPresets();
+  disk.failNext(/DELETE FROM preset/);
+  await screenReaderAction(WINE, 'delete');
+  await answer('Delete');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Could not save/);
+  await press(WINE);
+  expect(id('field-ml')).toHaveDisplayValue('120');
+});

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import { drinkOn } from '@/testing/log-file';
+import { id, launch, pick, press } from '@/testing/screen';
+import { TODAY } from '@/testing/store';
+
+const LOG = {
+  // Rounded one by one, these days would add up to 12.4 g.
+  entries: [drinkOn('2026-12-31'), drinkOn('2027-01-04', 187.5, 4.1), drinkOn(TODAY, 187.5, 4.1)],
+  marks: ['2027-01-05'],
+  settings: { unlocked: 1 },
+};
+
+async function openRange() {
+  await press('Settings');
+  await press('Range Summary');
+}
+
+test('the week, the month and the range agree on the same days', async () => {
+  await launch({ log: LOG });
+  expect(id('week-total')).toHaveTextContent('12.3 g');
+  await press('Calendar');
+  expect(id('month-total')).toHaveTextContent('12.3 g');
+  expect(id('month-average')).toHaveTextContent('4.1 g');
+  await press('Back');
+  await openRange();
+  expect(id('range-total')).toHaveTextContent('12.3 g');
+  expect(id('range-average')).toHaveTextContent('4.1 g');
+  expect(id('range-free-days')).toHaveTextContent('1');
+});
+
+test('a range counts both of its ends', async () => {
+  await launch({ log: LOG });
+  await openRange();
+  await pick('field-range-start', new Date(2026, 11, 31, 12));
+  await pick('field-range-end', new Date(2027, 0, 4, 12));
+  expect(id('range-total')).toHaveTextContent('20.2 g');
+});
+
+test.each([
+  [new Date(2027, 0, 7, 12), 'The end date must be on or after the start date'],
+  [new Date(2016, 11, 29, 12), 'A range can cover at most 3660 days'],
+])('a start of %j is refused', async (start, message) => {
+  await launch({ log: LOG });
+  await openRange();
+  await pick('field-range-start', start);
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(screen.queryByTestId('range-total')).toBeNull();
+});

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { hide as hideSplash } from 'expo-splash-screen';
+import * as ReactNative from 'react-native';
+
+import { text } from '@/locales/en';
+import { launch, press } from '@/testing/screen';
+import { healthyLog, SPOILED_LOGS } from '@/testing/spoiled-logs';
+import { disk } from '@/testing/sqlite';
+
+test.each(SPOILED_LOGS)('a log %s gets a message instead of Today', async (_name, kind, spoil) => {
+  await disk.load(spoil(await healthyLog()));
+  await launch();
+  expect(screen.getByRole('heading')).toHaveTextContent(text.failure[kind].title);
+  expect(screen.queryByTestId('preset-tile')).toBeNull();
+  expect(hideSplash).toHaveBeenCalled();
+});
+
+test('a failed first launch offers to try again', async () => {
+  const reload = jest.spyOn(jest.requireMock('expo-modules-core'), 'reloadAppAsync');
+  reload.mockResolvedValue(undefined);
+  disk.failNext(/CREATE TABLE preset/);
+  await launch();
+  expect(screen.getByRole('heading')).toHaveTextContent('Could not open the log');
+  await press('Try again');
+  expect(reload).toHaveBeenCalled();
+});
+
+test.each([
+  ['light', 'dark-content'],
+  ['dark', 'light-content'],
+])('the %s scheme has a %s status bar', async (scheme, barStyle) => {
+  ReactNative.useColorScheme.mockReturnValue(scheme);
+  await launch();
+  expect(screen.UNSAFE_getByType(ReactNative.StatusBar).props.barStyle).toBe(barStyle);
+});

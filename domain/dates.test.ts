@@ -1,0 +1,65 @@
+import { rangeProblem, recordDateProblem } from './date-rules';
+import {
+  datesIn,
+  isCalendarDate,
+  momentOf,
+  monthOf,
+  shiftDays,
+  weekOf,
+  weeksOfMonth,
+} from './dates';
+
+test('ten years of days follow each other, across clock changes at midnight', () => {
+  expect(new Date(2026, 8, 6, 0, 30).getHours()).toBe(1);
+  const expected = Array.from({ length: 3660 }, (_, day) =>
+    new Date(Date.UTC(2020, 0, 1 + day)).toISOString().slice(0, 10),
+  );
+  expect(datesIn({ from: expected[0], to: expected.at(-1) })).toEqual(expected);
+});
+
+test('a moment has the local date, not the UTC one', () => {
+  expect(momentOf(new Date(2027, 0, 6, 23, 59))).toMatchObject({
+    date: '2027-01-06',
+    time: '23:59',
+  });
+  expect(momentOf(new Date(2027, 0, 7, 0, 30))).toMatchObject({
+    date: '2027-01-07',
+    time: '00:30',
+  });
+});
+
+test.each([
+  ['2027-01-03', 'mon', '2026-12-28', '2027-01-03'],
+  ['2027-01-03', 'sun', '2027-01-03', '2027-01-09'],
+  ['2027-01-04', 'mon', '2027-01-04', '2027-01-10'],
+  ['2027-01-02', 'sun', '2026-12-27', '2027-01-02'],
+])('the week of %s from %s', (date, weekStart, from, to) => {
+  expect(weekOf(date, weekStart)).toEqual({ from, to });
+});
+
+test('months know their lengths and their weeks', () => {
+  expect(monthOf('2028-02-10')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+  expect(weeksOfMonth(monthOf('2027-02-01'), 'mon')).toHaveLength(4);
+  expect(weeksOfMonth(monthOf('2027-01-01'), 'sun')).toHaveLength(6);
+});
+
+test.each(['', '2027-02-29', '2027-1-6', '0202-01-06', '20270-01-06', 'NaN-NaN-NaN'])(
+  '%j is not a date',
+  (text) => {
+    expect(isCalendarDate(text)).toBe(false);
+  },
+);
+
+test('an entry may stay on a future date, but not move to one', () => {
+  expect(recordDateProblem('2027-01-07', '2027-01-06')).toBe('future');
+  expect(recordDateProblem('2027-01-07', '2027-01-06', '2027-01-07')).toBeNull();
+  expect(recordDateProblem('2027-01-07', '2027-01-06', '2027-01-08')).toBe('future');
+});
+
+test('a range counts both ends, and so does its limit', () => {
+  const from = '2017-01-01';
+  expect(rangeProblem({ from, to: from })).toBeNull();
+  expect(rangeProblem({ from, to: shiftDays(from, 3659) })).toBeNull();
+  expect(rangeProblem({ from, to: shiftDays(from, 3660) })).toBe('rangeTooLong');
+  expect(rangeProblem({ from, to: '2016-12-31' })).toBe('endBeforeStart');
+});

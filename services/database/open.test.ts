@@ -1,0 +1,124 @@
+import { readFileSync } from 'node:fs';
+
+import { requireOptionalNativeModule } from 'expo';
+
+import { ALL_DATES } from '@/domain/dates';
+import { logPreset } from '@/stores/entry-actions';
+import { removePreset } from '@/stores/preset-actions';
+import { healthyLog, PAGE_BYTES, SPOILED_LOGS } from '@/testing/spoiled-logs';
+import { disk } from '@/testing/sqlite';
+import { openStore, presetAt } from '@/testing/store';
+
+import { readDays } from './days';
+import { readEntries } from './entries';
+import { toStorageFailure } from './storage-failure';
+
+jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn(() => null) }));
+
+const amounts = ({ label, volumeMl, abvPercent }) => [label, volumeMl, abvPercent];
+const failureOf = (promise) =>
+  promise.then(
+    () => 'none',
+    (error) => toStorageFailure(error).kind,
+  );
+
+test('a fresh install has the eight presets, no goals and no records', async () => {
+  const { presets, settings } = (await openStore()).getSnapshot();
+  expect(presets.map(amounts)).toEqual([
+    ['Beer', 350, 5],
+    ['Beer', 500, 5],
+    ['Chu-hai can', 350, 7],
+    ['Chu-hai can', 500, 7],
+    ['Highball', 350, 7],
+    ['Sake (one gō)', 180, 15],
+    ['Wine glass', 120, 12],
+    ['Shochu with water', 200, 10],
+  ]);
+  expect(settings).toMatchObject({ dailyGoalG: null, weeklyGoalG: null, weekStart: 'mon' });
+  expect(disk.contents()).toMatchObject({ entry: [], day_mark: [], settings: [{ seeded: 1 }] });
+});
+
+test('the presets are seeded only once', async () => {
+  const store = await openStore();
+  for (const { id } of store.getSnapshot().presets) await removePreset(store, id);
+  expect((await openStore()).getSnapshot().presets).toEqual([]);
+});
+
+test('the folder is excluded from backup before the log is touched', async () => {
+  const excludeFolder = jest.fn(async () => expect(disk.statements).toEqual([]));
+  requireOptionalNativeModule.mockReturnValueOnce({ excludeFolder });
+  await openStore();
+  expect(excludeFolder).toHaveBeenCalledWith('/documents/SQLite');
+});
+
+test.each([
+  'UPDATE entry SET volumeMl = 0',
+  'UPDATE entry SET abvPercent = 100.1',
+  "UPDATE entry SET date = '6/1/2027'",
+  "UPDATE entry SET grams = 'many'",
+  'UPDATE settings SET dailyGoalG = 0',
+  'INSERT INTO settings (id) VALUES (2)',
+  "INSERT INTO day_mark VALUES ('2027-01-01', 'sober', 0)",
+])('the tables refuse %s', async (statement) => {
+  const store = await openStore();
+  await logPreset(store, presetAt(store, 0));
+  expect(() => disk.query(statement)).toThrow(/constraint|cannot store/);
+});
+
+// Every later release keeps this test and its file unchanged.
+test('a format-1 log opens whole', async () => {
+  await disk.load(readFileSync('testing/formats/format-1.db'));
+  const store = await openStore();
+  await store.verify();
+
+  const entries = await store.read((sql) => readEntries(sql, ALL_DATES));
+  expect(entries.map((entry) => [entry.date, entry.time, ...amounts(entry), entry.grams])).toEqual([
+    ['2026-12-31', '23:59', 'ビール, "big" 🍺', 187.5, 4.1, expect.closeTo(6.15, 12)],
+    ['2027-01-02', '00:30', 'Custom', 330, 0, 0],
+    ['2027-01-06', '21:05', 'Beer', 350, 5, 14],
+    ['2027-01-06', '22:05', 'Sake (one gō)', 180, 15, 21.6],
+  ]);
+  const days = await store.read((sql) => readDays(sql, ALL_DATES));
+  const marked = days.filter((day) => day.drinkCount === 0).map((day) => day.date);
+  expect(marked).toEqual(['2027-01-03', '2027-01-05']);
+
+  const { presets, settings } = store.getSnapshot();
+  expect(presets.map((preset) => [...amounts(preset), preset.defaultKey])).toEqual([
+    ['Cider', 330, 4.5, null],
+    ['Beer', 350, 5, 'beer-350'],
+    ['Pint', 568.3, 4.2, 'beer-500'],
+    ['Chu-hai can', 350, 7, 'chuhai-350'],
+    ['Chu-hai can', 500, 7, 'chuhai-500'],
+    ['Highball', 350, 7, 'highball-350'],
+    ['Sake (one gō)', 180, 15, 'sake-180'],
+    ['Shochu with water', 200, 10, 'shochu-200'],
+  ]);
+  expect(settings).toEqual({
+    dailyGoalG: 20.5,
+    weeklyGoalG: 100,
+    weekStart: 'sun',
+    unlocked: true,
+    unlockCheckedAt: Date.parse('2027-01-06T22:05Z'),
+  });
+});
+
+// The browser tests compare the real file byte for byte.
+describe('a log that cannot be used is never written to', () => {
+  async function expectRefused(file, kind) {
+    await disk.load(file);
+    const tap = openStore().then((store) => logPreset(store, presetAt(store, 0)));
+    expect(await failureOf(tap)).toBe(kind);
+    expect(disk.statements.filter((source) => !/^(SELECT|PRAGMA [^=]+$)/.test(source))).toEqual([]);
+  }
+
+  test.each(SPOILED_LOGS)('%s', async (_name, kind, spoil) => {
+    await expectRefused(spoil(await healthyLog()), kind);
+  });
+
+  test('whichever page is broken, even one that Today never reads', async () => {
+    const file = await healthyLog();
+    for (let start = PAGE_BYTES; start < file.length; start += PAGE_BYTES) {
+      await expectRefused(Buffer.from(file).fill(0xff, start, start + PAGE_BYTES), 'damaged');
+    }
+  });
+});

@@ -1,0 +1,133 @@
+import { drinkOn } from '@/testing/log-file';
+import { disk } from '@/testing/sqlite';
+import { openStore, presetAt, testClock, TODAY } from '@/testing/store';
+
+import { selectDate, stepDay } from './day-selection';
+import { logPreset, markAlcoholFree, removeEntry, saveEntry, undoLog } from './entry-actions';
+import { lastReachableDate, selectedDate, selectedDay } from './snapshot';
+
+const CIDER = { label: 'Cider', volumeMl: 330, abvPercent: 4.5 };
+const logBeer = (store) => logPreset(store, presetAt(store, 0));
+const savedEntries = () => disk.contents().entry;
+const savedMarks = () => disk.contents().day_mark;
+
+test('a tap copies the preset and stores unrounded grams', async () => {
+  const store = await openStore();
+  await logPreset(store, presetAt(store, 6));
+  expect(savedEntries()).toEqual([
+    {
+      id: expect.stringMatching(/^[0-9a-f-]{36}$/),
+      date: TODAY,
+      time: '21:05',
+      label: 'Wine glass',
+      volumeMl: 120,
+      abvPercent: 12,
+      grams: ((120 * 12) / 100) * 0.8,
+      presetId: presetAt(store, 6).id,
+      createdAt: store.clock.epochMs,
+      updatedAt: store.clock.epochMs,
+    },
+  ]);
+});
+
+test('50 taps with no pause give 50 entries, newest first', async () => {
+  const store = await openStore();
+  const receipts = await Promise.all(Array.from({ length: 50 }, () => logBeer(store)));
+  expect(savedEntries()).toHaveLength(50);
+  expect(selectedDay(store.getSnapshot()).grams).toBe(700);
+  expect(store.getSnapshot().entries.map(({ id }) => id)).toEqual(
+    receipts.map(({ entry }) => entry.id).reverse(),
+  );
+});
+
+test('a tap right after an arrow lands on the date that the arrow chose', async () => {
+  const store = await openStore();
+  await Promise.all([stepDay(store, -1), stepDay(store, -1), logBeer(store)]);
+  expect(savedEntries()).toMatchObject([{ date: '2027-01-04', time: '21:05' }]);
+});
+
+test('Undo removes only its own entry, once', async () => {
+  const store = await openStore();
+  const [first, second, third] = await Promise.all([1, 2, 3].map(() => logBeer(store)));
+  await undoLog(store, second);
+  await undoLog(store, second);
+  expect(savedEntries().map(({ id }) => id)).toEqual([first.entry.id, third.entry.id]);
+});
+
+test('Undo brings back the mark that its tap removed, and Delete does not', async () => {
+  const store = await openStore({ marks: [TODAY] });
+  const before = disk.contents();
+  await undoLog(store, await logBeer(store));
+  expect(disk.contents()).toEqual(before);
+
+  const receipt = await logBeer(store);
+  await removeEntry(store, receipt.entry.id);
+  await undoLog(store, receipt);
+  expect(savedMarks()).toEqual([]);
+});
+
+test('a day with entries cannot be marked', async () => {
+  const store = await openStore();
+  const [, marking] = await Promise.allSettled([logBeer(store), markAlcoholFree(store)]);
+  expect(marking.reason).toMatchObject({ reason: 'dayHasEntries' });
+  expect(savedMarks()).toEqual([]);
+});
+
+test('an edit recomputes grams, and a move removes the mark where it lands', async () => {
+  const store = await openStore({ entries: [drinkOn(TODAY)], marks: ['2027-01-05'] });
+  const { id } = store.getSnapshot().entries[0];
+  const when = { date: '2027-01-05', time: '23:00' };
+  const receipt = await saveEntry(store, { id, drink: CIDER, when });
+  expect(receipt.removedMark.date).toBe('2027-01-05');
+  expect(savedMarks()).toEqual([]);
+  expect(savedEntries()).toMatchObject([{ id, ...when, grams: 11.88, createdAt: 0 }]);
+});
+
+test('"Save as frequent drink" adds no twin', async () => {
+  const store = await openStore();
+  for (const drink of [CIDER, { ...CIDER, label: 'cider' }, presetAt(store, 0)]) {
+    await saveEntry(store, { drink, saveAsPreset: true });
+  }
+  expect(store.getSnapshot().presets.slice(8)).toMatchObject([CIDER]);
+  expect(savedEntries()).toHaveLength(3);
+});
+
+test('a tap after midnight takes the new date, even if the screen has not noticed', async () => {
+  const store = await openStore(undefined, testClock(`${TODAY}T23:30`));
+  store.clock.passHours(1);
+  await logBeer(store);
+  expect(savedEntries()).toMatchObject([{ date: '2027-01-07', time: '00:30' }]);
+  expect(selectedDate(store.getSnapshot())).toBe('2027-01-07');
+});
+
+test('stepping back to today follows the clock again', async () => {
+  const store = await openStore();
+  await stepDay(store, -1);
+  await stepDay(store, 1);
+  store.clock.passHours(4);
+  await store.followClock();
+  expect(selectedDate(store.getSnapshot())).toBe('2027-01-07');
+});
+
+test('travel moves nothing, and what is now after today stays editable', async () => {
+  const store = await openStore(undefined, testClock(`${TODAY}T01:00`));
+  const { entry } = await logBeer(store);
+  const before = disk.contents();
+
+  store.clock.utcOffsetHours = -10;
+  await store.followClock();
+  expect(disk.contents()).toEqual(before);
+  expect(selectedDate(store.getSnapshot())).toBe('2027-01-05');
+  expect(lastReachableDate(store.getSnapshot())).toBe(TODAY);
+
+  await selectDate(store, TODAY);
+  await expect(logBeer(store)).rejects.toMatchObject({ reason: 'future' });
+  await saveEntry(store, { id: entry.id, drink: CIDER, when: { date: TODAY, time: '01:00' } });
+  expect(savedEntries()).toMatchObject([{ date: TODAY, label: 'Cider' }]);
+});
+
+test('a label stays text in SQL', async () => {
+  const label = "'); DROP TABLE entry; --";
+  await saveEntry(await openStore(), { drink: { ...CIDER, label } });
+  expect(savedEntries()).toMatchObject([{ label }]);
+});
