@@ -1,0 +1,78 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/app';
+
+test('a megabyte pasted into any field is refused', async ({ app, page }) => {
+  const paste = async (field) => {
+    await app.id(field).fill('9'.repeat(2 ** 20));
+    await expect(page.getByRole('alert')).toContainText('too long');
+    expect((await app.id(field).inputValue()).length).toBeLessThan(2000);
+  };
+  await app.start();
+  await app.press('Custom');
+  for (const field of ['field-label', 'field-ml', 'field-abv']) {
+    await app.fillDrink({ label: 'Cider', ml: '330', abv: '4.5' });
+    await paste(field);
+    await expect(app.button('Save')).toBeDisabled();
+  }
+  await app.start();
+  await app.press('Settings');
+  for (const field of ['field-daily-goal', 'field-weekly-goal']) {
+    await paste(field);
+    await app.id(field).clear();
+  }
+});
+
+test('a double click on Save saves once, and markup stays text', async ({ app }) => {
+  await app.start();
+  await app.press('Custom');
+  await app.fillDrink({ label: '<b>IPA</b>', ml: '３３０ ml', abv: '4,5%' });
+  await app.button('Save').dblclick();
+  await expect(app.id('entry-row')).toHaveText([/^<b>IPA<\/b>11\.9 g/]);
+});
+
+test('a half-typed date or time disables Save', async ({ app, page }) => {
+  await app.start();
+  await app.press('Custom');
+  await app.fillDrink({ ml: '330', abv: '4.5' });
+  for (const [field, value] of [
+    ['field-date', '2027-01-05'],
+    ['field-time', '23:10'],
+  ]) {
+    await app.id(field).fill('');
+    await expect(page.getByRole('alert')).toContainText('Enter a complete');
+    await expect(app.button('Save')).toBeDisabled();
+    await app.id(field).fill(value);
+  }
+  await app.press('Save');
+  await app.press('Previous day');
+  await expect(app.id('entry-row')).toContainText('23:10');
+});
+
+test('dragging a preset reorders the grid for good', async ({ app }) => {
+  await app.start();
+  await app.press('Presets');
+  await app.drag(app.id('preset-handle').nth(4), 0, -300);
+  await expect(app.id('preset-tile').first()).toContainText('Highball');
+  await expect(app.id('preset-row').first()).toContainText('Highball');
+  await app.start();
+  await expect(app.id('preset-tile').first()).toContainText('Highball');
+});
+
+test('a test purchase is remembered, also while the store is unreachable', async ({ app }) => {
+  await app.start('/?store=pending');
+  await app.press('Settings');
+  await app.press('Export CSV');
+  await app.press('Buy');
+  await expect(app.text('Purchase pending')).toBeVisible();
+
+  await app.start();
+  await app.press('Settings');
+  await app.tile('Unlock export').click();
+  for (const address of ['/', '/?store=unreachable']) {
+    await expect(app.text('Unlocked')).toBeVisible();
+    await app.start(address);
+    await app.press('Settings');
+  }
+  await expect(app.text('Unlocked')).toBeVisible();
+});

@@ -1,0 +1,76 @@
+import { expect, test as base } from '@playwright/test';
+
+import { logFile } from '@/testing/log-file';
+
+import { writeLogFile } from './browser-storage';
+
+export const TODAY = '2027-01-06';
+
+/** The app, driven as a user would: by visible names and the stable test ids. */
+export class App {
+  constructor(readonly page) {}
+
+  button = (name) => this.page.getByRole('button', { name, exact: true });
+  tile = (name) => this.page.getByRole('button', { name: new RegExp(`^${name}`) });
+  id = (testId) => this.page.getByTestId(testId);
+  text = (words) => this.page.getByText(words, { exact: typeof words === 'string' });
+  press = (name) => this.button(name).click();
+  confirm = (name) => this.page.getByRole('dialog').getByRole('button', { name }).click();
+
+  async start(address = '/') {
+    await this.page.goto(address);
+    await expect(this.button('Custom')).toBeVisible();
+  }
+
+  async install(bytes) {
+    await this.start();
+    await writeLogFile(this.page, bytes);
+  }
+
+  async startWith(log, address = '/') {
+    await this.install(await logFile(log));
+    await this.start(address);
+  }
+
+  async fillDrink({ label, ml, abv }) {
+    if (label !== undefined) await this.id('field-label').fill(label);
+    await this.id('field-ml').fill(ml);
+    await this.id('field-abv').fill(abv);
+  }
+
+  async addCustom(drink) {
+    await this.press('Custom');
+    await this.fillDrink(drink);
+    await this.press('Save');
+    await expect(this.button('Custom')).toBeVisible();
+  }
+
+  async drag(locator, right, down) {
+    await locator.hover();
+    const { x, y, width, height } = await locator.boundingBox();
+    const { mouse } = this.page;
+    await mouse.down();
+    // A finger rests for a moment at both ends, and the gesture libraries count on it.
+    await this.page.waitForTimeout(150);
+    await mouse.move(x + width / 2 + right, y + height / 2 + down, { steps: 15 });
+    await this.page.waitForTimeout(150);
+    await mouse.up();
+  }
+
+  async exportCsv() {
+    const download = this.page.waitForEvent('download');
+    await this.press('Export CSV');
+    return download;
+  }
+}
+
+/** Every test starts on a fresh install at 21:05 on TODAY, and fails on an uncaught error. */
+export const test = base.extend({
+  app: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await page.clock.install({ time: new Date(`${TODAY}T21:05:00+09:00`) });
+    await provide(new App(page));
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,50 @@
+// expo-sqlite keeps each browser database in a pool file, behind a header that names it.
+const HEADER_BYTES = 4096;
+
+/** Leaves the app for a plain file of the same origin, and runs `task` on the log's pool file. */
+async function onPoolFile(page, task) {
+  await page.goto(new URL('/metadata.json', page.url()).href);
+  const file = await page.evaluateHandle(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const handle of pool.values()) {
+      const header = await (await handle.getFile()).slice(0, 512).text();
+      if (header.includes('alcohol-log.db\0')) return handle;
+    }
+    throw new Error('The app has not created its log yet');
+  });
+  return task(file);
+}
+
+export function writeLogFile(page, bytes) {
+  return onPoolFile(page, (file) =>
+    file.evaluate(
+      async (handle, [base64, position]) => {
+        const data = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+        // The app's worker lets go of the file a moment after its page has gone.
+        const open = (tries) =>
+          handle.createWritable({ keepExistingData: true }).catch(async (error) => {
+            if (tries === 0) throw error;
+            await new Promise((resolve) => setTimeout(resolve, 50));
+            return open(tries - 1);
+          });
+        const stream = await open(100);
+        await stream.truncate(position);
+        await stream.write({ type: 'write', position, data });
+        await stream.close();
+      },
+      [Buffer.from(bytes).toString('base64'), HEADER_BYTES],
+    ),
+  );
+}
+
+export async function readLogFile(page) {
+  const bytes = await onPoolFile(page, (file) =>
+    file.evaluate(
+      async (handle, start) => [
+        ...new Uint8Array(await (await handle.getFile()).slice(start).arrayBuffer()),
+      ],
+      HEADER_BYTES,
+    ),
+  );
+  return Buffer.from(bytes);
+}

@@ -1,0 +1,91 @@
+import { expect } from '@playwright/test';
+
+import { drinkOn, SHIPPED } from '@/testing/log-file';
+
+import { TODAY } from './app';
+
+export const ORDINARY_LOG = {
+  entries: [
+    drinkOn('2026-12-31', 500, 7, 'Chu-hai can'),
+    drinkOn('2027-01-01', 500, 5),
+    drinkOn('2027-01-01', 180, 15, 'Sake (one gō)'),
+    drinkOn('2027-01-02', 120, 12, 'Wine glass'),
+    drinkOn('2027-01-05', 350, 7, 'Highball'),
+    drinkOn(TODAY, 180, 15, 'Sake (one gō)', '19:40'),
+  ],
+  marks: ['2027-01-03'],
+  settings: { dailyGoalG: 20, weeklyGoalG: 100 },
+};
+
+const LONG_LABEL = 'Westmalle Trappist Tripel, winter bottle';
+
+/** 25 presets, 40-character labels and four-digit totals. */
+export const EXTREME_LOG = {
+  entries: [
+    drinkOn('2027-01-04', 4999.5, 99.5, 'W'.repeat(40)),
+    drinkOn('2027-01-05', 4999.5, 40, LONG_LABEL),
+    drinkOn(TODAY, 4999.5, 99.5, LONG_LABEL),
+  ],
+  marks: ['2027-01-03'],
+  presets: [
+    ...SHIPPED,
+    ...Array.from({ length: 17 }, (_, index) => ({
+      label: index % 2 ? LONG_LABEL : 'W'.repeat(40),
+      volumeMl: 4980.5 + index,
+      abvPercent: 99.5,
+    })),
+  ],
+  settings: { dailyGoalG: 20, weeklyGoalG: 100 },
+};
+
+/** Walks every screen and dialog of a log that has an entry today, calling `look` at each. */
+export async function tour(app, look) {
+  const stop = async (name, landmark) => {
+    await expect(landmark).toBeVisible();
+    await look(name);
+  };
+
+  await stop('today', app.id('day-total'));
+  await app.tile('Beer 350').click();
+  await stop('today-logged', app.id('toast'));
+
+  await app.page.mouse.wheel(0, 10_000);
+  await app.id('entry-row').first().click();
+  await stop('entry-edit', app.id('field-ml'));
+  await app.id('field-ml').fill('0');
+  await stop('entry-invalid', app.page.getByRole('alert'));
+  await app.press('Back');
+  await stop('dialog', app.page.getByRole('dialog'));
+  await app.confirm('Discard');
+
+  await app.press('Previous day');
+  await stop('today-past', app.text('Back to today'));
+
+  await app.press('Calendar');
+  await stop('calendar', app.id('month-total'));
+  await app.press('Back');
+
+  await app.press('Presets');
+  await stop('presets', app.id('preset-row').first());
+  await app.id('preset-row').nth(1).click();
+  await stop('preset-edit', app.id('field-ml'));
+  await app.press('Back');
+  await app.press('Back');
+
+  await app.press('Settings');
+  await stop('settings', app.id('field-daily-goal'));
+  await app.press('Export CSV');
+  await stop('unlock-sheet', app.id('unlock-price').filter({ hasText: '$' }));
+  await app.press('Buy');
+  await app.text('Unlocked').scrollIntoViewIfNeeded();
+  await stop('settings-unlocked', app.text('Unlocked'));
+  await app.exportCsv();
+  await app.press('Range Summary');
+  await stop('range-summary', app.id('range-total'));
+}
+
+/** The browser's own font size setting, which the app follows as a phone's text size. */
+export async function setTextScale(page, scale) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+}

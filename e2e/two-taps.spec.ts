@@ -1,0 +1,108 @@
+import { expect } from '@playwright/test';
+
+import { test, TODAY } from './support/app';
+
+const tileBoxes = async (app) =>
+  Promise.all(
+    [...(await app.id('preset-tile').all()), app.button('Custom')].map((tile) =>
+      tile.boundingBox(),
+    ),
+  );
+
+for (const [width, height] of [
+  [320, 568],
+  [360, 640],
+  [375, 667],
+  [430, 932],
+]) {
+  test(`at ${width} × ${height} the grid is in view, uncovered, and never moves`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await app.startWith({ settings: { dailyGoalG: 20, weeklyGoalG: 100 } });
+    const atLaunch = await tileBoxes(app);
+    const gridBottom = Math.max(...atLaunch.map((box) => box.y + box.height));
+    const expectStill = async (total) => {
+      await expect(app.id('day-total')).toHaveText(total);
+      expect(await tileBoxes(app)).toEqual(atLaunch);
+    };
+
+    await app.press('Previous day');
+    await app.press('Mark alcohol-free');
+    await expectStill('0.0 g');
+    await app.tile('Shochu').click();
+    await expectStill('16.0 g');
+    // The tallest toast, with 20 left over for a phone's status bar.
+    expect((await app.id('toast').boundingBox()).y).toBeGreaterThanOrEqual(gridBottom + 20);
+    await app.press('Undo');
+    await expectStill('0.0 g');
+    await app.addCustom({ ml: '5000', abv: '100' });
+    await expectStill('4000.0 g');
+    for (let count = 0; count < 12; count++) await app.tile('Beer 500').click();
+    await expectStill('4240.0 g');
+  });
+}
+
+test('50 taps with no pause give 50 entries', async ({ app }) => {
+  await app.start();
+  await app.tile('Beer 350').evaluate((tile) => {
+    for (let count = 0; count < 50; count++) tile.click();
+  });
+  await expect(app.id('day-total')).toHaveText('700.0 g');
+  await app.start();
+  await expect(app.id('day-state')).toHaveText('50 drinks');
+});
+
+test('rows are read newest first, and Undo removes only its own', async ({ app }) => {
+  await app.start();
+  await app.tile('Beer 350').dblclick();
+  await app.tile('Sake').click();
+  await expect(app.id('entry-grams')).toHaveText(['21.6 g', '14.0 g', '14.0 g']);
+  await app.press('Undo');
+  await expect(app.id('entry-grams')).toHaveText(['14.0 g', '14.0 g']);
+});
+
+test('the toast goes after 4 s, and its Undo with it', async ({ app, page }) => {
+  await app.start();
+  await page.clock.pauseAt(new Date(`${TODAY}T22:00:00+09:00`));
+  await app.tile('Beer 350').click();
+  await expect(app.id('toast')).toHaveCount(1);
+  await page.clock.runFor(3900);
+  await expect(app.button('Undo')).toBeInViewport();
+  await page.clock.runFor(200);
+  await expect(app.id('toast')).toHaveCount(0);
+});
+
+test('left open across midnight, a tap logs to the new date', async ({ app, page }) => {
+  await app.start();
+  await app.tile('Beer 350').click();
+  await expect(app.id('day-total')).toHaveText('14.0 g');
+  await page.clock.fastForward('03:25:00');
+  await expect(app.id('selected-date')).toHaveText('Today, Thu 7 Jan');
+  await app.tile('Sake').click();
+  await expect(app.id('entry-row')).toHaveText([/21\.6 g.*00:3\d/]);
+  await expect(app.id('week-total')).toHaveText('35.6 g');
+});
+
+test.describe('travel', () => {
+  // Playwright's own time zone would block a later change.
+  test.use({ timezoneId: [async ({}, provide) => provide(undefined), { scope: 'test' }] });
+
+  test('a change of time zone moves nothing', async ({ app, page, context }) => {
+    const devTools = await context.newCDPSession(page);
+    const travelTo = (timezoneId) => devTools.send('Emulation.setTimezoneOverride', { timezoneId });
+    await travelTo('Pacific/Kiritimati');
+    await app.start();
+    await app.tile('Beer 350').click();
+    await expect(app.id('entry-row')).toContainText('02:05');
+
+    await travelTo('Pacific/Honolulu');
+    await page.clock.fastForward('01:00');
+    await expect(app.id('selected-date')).toHaveText('Today, Wed 6 Jan');
+    await expect(app.id('day-total')).toHaveText('—');
+    await app.press('Next day');
+    await expect(app.id('selected-date')).toHaveText('Thu 7 Jan');
+    await expect(app.id('entry-row')).toContainText('02:05');
+  });
+});
