@@ -29,7 +29,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', 'ios', 'android', '**/.expo'] },
+  { ignores: ['**/dist', 'build', 'ios', 'android', '**/.expo'] },
   expo,
   {
     rules: {

@@ -21,13 +21,13 @@ export function writeLogFile(page, bytes) {
       async (handle, [base64, position]) => {
         const data = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
         // The app's worker lets go of the file a moment after its page has gone.
-        const open = (tries) =>
-          handle.createWritable({ keepExistingData: true }).catch(async (error) => {
+        let stream;
+        for (let tries = 100; !stream; tries--) {
+          stream = await handle.createWritable({ keepExistingData: true }).catch((error) => {
             if (tries === 0) throw error;
-            await new Promise((resolve) => setTimeout(resolve, 50));
-            return open(tries - 1);
+            return new Promise((resolve) => setTimeout(resolve, 50));
           });
-        const stream = await open(100);
+        }
         await stream.truncate(position);
         await stream.write({ type: 'write', position, data });
         await stream.close();
