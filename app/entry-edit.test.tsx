@@ -1,5 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Alert, DeviceEventEmitter, Platform } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  Alert,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 
 import { drinkOn } from '@/testing/log-file';
 import {
@@ -129,6 +136,23 @@ test('a failed save keeps what was typed, and the next one works', async () => {
   expect(id('field-label')).toHaveDisplayValue('Cider');
   await press('Save');
   expect(id('day-total')).toHaveTextContent('11.9 g');
+});
+
+test('the keyboard lifts Save, and the first tap reaches it', async () => {
+  await openNew();
+  const avoider = screen.UNSAFE_getByType(KeyboardAvoidingView);
+  const frame = () => avoider.children[0];
+  const layout = { x: 0, y: 0, width: 375, height: 667 };
+  await act(() => frame().props.onLayout({ persist: jest.fn(), nativeEvent: { layout } }));
+  const shown = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  act(() => DeviceEventEmitter.emit(shown, { endCoordinates: { screenY: 407, height: 260 } }));
+  await settle();
+
+  expect(StyleSheet.flatten(frame().props.style).paddingBottom).toBe(260);
+  const scroller = avoider.findByType(ScrollView);
+  expect(scroller.props.keyboardShouldPersistTaps).toBe('handled');
+  expect(within(scroller).queryByRole('button', { name: 'Save' })).toBeNull();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide'));
 });
 
 test('going back asks only when something was changed', async () => {

@@ -24,7 +24,10 @@ export function Root({ opening }: RootProps): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Backdrop>
           <CrashBoundary>
-            <Launcher opening={opening} />
+            <WhenOpen opening={opening}>
+              <AppStack />
+              <ToastHost />
+            </WhenOpen>
           </CrashBoundary>
         </Backdrop>
       </SafeAreaProvider>
@@ -45,16 +48,10 @@ function Backdrop({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function Launcher({ opening }: RootProps): ReactNode {
+function WhenOpen({ opening, children }: RootProps & { children: ReactNode }): ReactNode {
   const { services, failure } = useLaunch(opening);
   if (failure) return <FailureNotice {...text.failure[failure]} />;
-  if (!services) return null;
-  return (
-    <ServicesContext value={services}>
-      <AppStack />
-      <ToastHost />
-    </ServicesContext>
-  );
+  return services && <ServicesContext value={services}>{children}</ServicesContext>;
 }
 
 const useStyles = paletteStyles(({ page }) => ({ backdrop: { flex: 1, backgroundColor: page } }));

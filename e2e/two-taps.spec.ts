@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { drinkOn } from '@/testing/log-file';
+
 import { test, TODAY } from './support/app';
 
 const tileBoxes = async (app) =>
@@ -54,6 +56,13 @@ test('50 taps with no pause give 50 entries', async ({ app }) => {
   await expect(app.id('day-state')).toHaveText('50 drinks');
 });
 
+test('a long day mounts only the rows in reach, also after a form', async ({ app }) => {
+  await app.startWith({ entries: Array(300).fill(drinkOn(TODAY)) });
+  await app.addCustom({ ml: '330', abv: '4.5' });
+  await expect(app.id('entry-grams').first()).toHaveText('11.9 g');
+  expect(await app.id('entry-row').count()).toBeLessThan(40);
+});
+
 test('rows are read newest first, and Undo removes only its own', async ({ app }) => {
   await app.start();
   await app.tile('Beer 350').dblclick();
@@ -87,7 +96,7 @@ test('left open across midnight, a tap logs to the new date', async ({ app, page
 
 test.describe('travel', () => {
   // Playwright's own time zone would block a later change.
-  test.use({ timezoneId: [async ({}, provide) => provide(undefined), { scope: 'test' }] });
+  test.use({ timezoneId: '' });
 
   test('a change of time zone moves nothing', async ({ app, page, context }) => {
     const devTools = await context.newCDPSession(page);

@@ -78,7 +78,7 @@ export function saveEntry(store: LogStore, draft: EntryDraft): Promise<Receipt> 
         ? addEntry(sql, current, entry, null)
         : rewriteEntry(sql, current, { ...entry, id });
     },
-    saveAsPreset ? 'presets' : undefined,
+    saveAsPreset ? ['days', 'presets'] : ['days'],
   );
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Refusal } from '@/domain/date-rules';
 import { ALL_DATES } from '@/domain/dates';
@@ -64,7 +64,7 @@ const STEPS = {
     rewrite(world, entry, entry, { date: plusDays(entry.date, (n % 5) - 2), time: entry.time }),
   ),
   delete: onEntry(({ store, model }, { id }) => model.remove(id) && entries.removeEntry(store, id)),
-  async mark({ store, model }) {
+  mark: async ({ store, model }) => {
     const allowed = model.date <= model.today && model.mark(model.date);
     expect(await outcomeOf(entries.markAlcoholFree(store))).toBe(allowed);
   },

@@ -7,8 +7,8 @@ import { readSettings } from '@/services/database/settings';
 
 import { readDatesOnScreen, type Snapshot } from './snapshot';
 
-/** The tables that a change touches besides entries and marks, which are always read again. */
-type Touched = 'presets' | 'settings';
+/** What a change writes, and so what must be read again. "days" is entries and marks. */
+type Part = 'days' | 'presets' | 'settings';
 
 /** The single write path, and the snapshot that screens read. */
 export class LogStore {
@@ -51,15 +51,16 @@ export class LogStore {
    */
   async change<Result>(
     action: (sql: Sql, current: Snapshot) => Promise<Result>,
-    touched?: Touched,
+    touched: Part[] = ['days'],
   ): Promise<Result> {
     const { result } = await this.connection.write(
       async (sql) => {
         const next = this.atPresent(this.snapshot.chosenDate);
         const result = await action(sql, next);
-        if (touched === 'presets') next.presets = await readPresets(sql);
-        if (touched === 'settings') next.settings = await readSettings(sql);
-        return { result, next: { ...next, ...(await readDatesOnScreen(sql, next)) } };
+        if (touched.includes('presets')) next.presets = await readPresets(sql);
+        if (touched.includes('settings')) next.settings = await readSettings(sql);
+        const known = touched.includes('days') ? undefined : this.snapshot;
+        return { result, next: { ...next, ...(await readDatesOnScreen(sql, next, known)) } };
       },
       ({ next }) => this.publish(next),
     );
@@ -70,7 +71,7 @@ export class LogStore {
   select(pick: (current: Snapshot) => CalendarDate | null): Promise<void> {
     return this.connection.read(async (sql) => {
       const next = this.atPresent(pick(this.snapshot));
-      this.publish({ ...next, ...(await readDatesOnScreen(sql, next)) });
+      this.publish({ ...next, ...(await readDatesOnScreen(sql, next, this.snapshot)) });
     });
   }
 

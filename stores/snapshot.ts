@@ -52,15 +52,26 @@ export function lastReachableDate({ recentDays, now }: Snapshot): CalendarDate {
   return lastRecorded > now.date ? lastRecorded : now.date;
 }
 
-export async function readDatesOnScreen(sql: Sql, viewpoint: Viewpoint): Promise<DatesOnScreen> {
+/** Pass `known` when no entry or mark has changed since it was read, to keep what still applies. */
+export async function readDatesOnScreen(
+  sql: Sql,
+  viewpoint: Viewpoint,
+  known?: Snapshot,
+): Promise<DatesOnScreen> {
+  const today = viewpoint.now.date;
   const date = selectedDate(viewpoint);
-  const recent = { from: lastSevenDays(viewpoint.now.date).from, to: ALL_DATES.to };
+  const recent = { from: lastSevenDays(today).from, to: ALL_DATES.to };
   const week = weekOf(date, viewpoint.settings.weekStart);
 
-  const recentDays = await readDays(sql, recent);
-  const weekDays = spanContains(recent, week.from)
-    ? recentDays.filter((day) => spanContains(week, day.date))
-    : await readDays(sql, week);
-  const entries = (await readEntries(sql, { from: date, to: date })).reverse();
+  const recentDays = known?.now.date === today ? known.recentDays : await readDays(sql, recent);
+  const readWeek = async (): Promise<RecordedDay[]> =>
+    spanContains(recent, week.from)
+      ? recentDays.filter((day) => spanContains(week, day.date))
+      : readDays(sql, week);
+  const weekDays = known?.week.from === week.from ? known.weekDays : await readWeek();
+  const entries =
+    known && selectedDate(known) === date
+      ? known.entries
+      : (await readEntries(sql, { from: date, to: date })).reverse();
   return { recentDays, week, weekDays, entries };
 }

@@ -23,11 +23,14 @@ function askStoreIfOnline<Answer>(question: () => Promise<Answer>): Promise<Answ
 }
 
 function cacheOwnership(store: LogStore, owned: boolean, ownedWhenAsked = true): Promise<void> {
-  return store.change((sql, { settings, now }) => {
-    // A slow "not owned" must not undo a purchase made while it was on its way.
-    const unlocked = owned || (settings.unlocked && !ownedWhenAsked);
-    return writeSettings(sql, { ...settings, unlocked, unlockCheckedAt: now.epochMs });
-  }, 'settings');
+  return store.change(
+    (sql, { settings, now }) => {
+      // A slow "not owned" must not undo a purchase made while it was on its way.
+      const unlocked = owned || (settings.unlocked && !ownedWhenAsked);
+      return writeSettings(sql, { ...settings, unlocked, unlockCheckedAt: now.epochMs });
+    },
+    ['settings'],
+  );
 }
 
 /** The silent check. It waits for the store outside the write queue, so logging never waits. */

@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import { BUTTON_HEIGHT, PAGE_MARGIN, SPACE } from '@/constants/metrics';
 import type { Entry } from '@/domain/records';
@@ -11,6 +12,8 @@ import { EntryRow } from './EntryRow';
 // Holding the first row still would scroll the grid away from under the thumb.
 const NO_ANCHORING = { disabled: true };
 
+const NO_ENTRIES: Entry[] = [];
+
 const renderEntry = ({ item }: { item: Entry }): ReactElement => <EntryRow {...item} />;
 
 /**
@@ -18,10 +21,13 @@ const renderEntry = ({ item }: { item: Entry }): ReactElement => <EntryRow {...i
  * come last for a keyboard or a screen reader.
  */
 export function EntryList({ header }: { header: ReactElement }): ReactNode {
-  const entries = useLog((snapshot) => snapshot.entries);
+  // The total and the toast are drawn first, and a burst of taps draws the rows once.
+  const entries = useDeferredValue(useLog((snapshot) => snapshot.entries));
+  // A browser measures a covered screen's rows as 0 high, and the list would mount them all.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   return (
     <FlashList
-      data={entries}
+      data={covered ? NO_ENTRIES : entries}
       renderItem={renderEntry}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={NO_ANCHORING}

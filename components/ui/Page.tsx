@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_PAGE_WIDTH, PAGE_MARGIN, SPACE } from '@/constants/metrics';
@@ -8,7 +8,7 @@ import { Message } from './Message';
 
 export interface PageProps {
   children: ReactNode;
-  /** These three stay in view at the bottom, above the keyboard. An error hides a notice. */
+  /** These three stay in view at the bottom. An error hides a notice. */
   error?: string | null;
   notice?: string | null;
   mainButton?: ReactNode;
@@ -16,38 +16,30 @@ export interface PageProps {
   belowStatusBar?: boolean;
 }
 
-/** Keeps a screen clear of the status bar, the home bar and the keyboard. */
+/** Keeps a screen clear of the status bar and the home bar. */
 export function Page(props: PageProps): ReactNode {
   const { children, error, notice, mainButton, belowStatusBar = false } = props;
   const message = error ?? notice ?? null;
   const insets = useSafeAreaInsets();
   return (
-    // Android needs the padding too: an edge-to-edge window is not resized for the keyboard.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.fill}
+    <View
+      style={[
+        styles.column,
+        { paddingTop: belowStatusBar ? 0 : insets.top, paddingBottom: insets.bottom },
+      ]}
     >
-      <View
-        style={[
-          styles.column,
-          { paddingTop: belowStatusBar ? 0 : insets.top, paddingBottom: insets.bottom },
-        ]}
-      >
-        {children}
-        {message || mainButton ? (
-          <View style={styles.footer}>
-            <Message kind={error ? 'error' : 'notice'}>{message}</Message>
-            {mainButton}
-          </View>
-        ) : null}
-      </View>
-    </KeyboardAvoidingView>
+      {children}
+      {message || mainButton ? (
+        <View style={styles.footer}>
+          <Message kind={error ? 'error' : 'notice'}>{message}</Message>
+          {mainButton}
+        </View>
+      ) : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_PAGE_WIDTH, alignSelf: 'center' },
   footer: { gap: SPACE.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACE.md },
 });

@@ -34,6 +34,7 @@ export function ToastHost(): ReactNode {
       position="bottom"
       bottomOffset={insets.bottom + SPACE.md}
       swipeable={false}
+      avoidKeyboard={false}
       animationConfig={INSTANT}
       visibilityTime={screenReader ? VISIBLE_WITH_SCREEN_READER_MS : VISIBLE_MS}
     />

@@ -76,6 +76,8 @@ export class Connection {
     if (this.verified) return;
     const [row] = await this.sql.all<{ quick_check: string }>('PRAGMA quick_check(1)');
     if (row?.quick_check !== 'ok') throw new StorageFailure('damaged', row?.quick_check);
+    // As safe as deleting the journal after each commit, with fewer waits for the disk.
+    await this.sql.script('PRAGMA journal_mode = TRUNCATE');
     this.verified = true;
   }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ALL_DATES, shiftDays } from '@/domain/dates';
 import { roundGrams } from '@/domain/grams';
