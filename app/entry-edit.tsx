@@ -7,9 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { useServices } from '@/context/services';
 import type { Drink } from '@/domain/records';
-import { confirmReceipt } from '@/hooks/receipt-toast';
 import { useDrinkFields } from '@/hooks/use-drink-fields';
 import { useEntryMoment } from '@/hooks/use-entry-moment';
+import { useReceiptToast } from '@/hooks/use-receipt-toast';
 import { text } from '@/locales/en';
 import { removeEntry, saveEntry } from '@/stores/entry-actions';
 
@@ -22,12 +22,13 @@ export function EntryEditPage({ route }: RouteProps<'EntryEdit'>): ReactNode {
   const [saved] = useState(() => store.getSnapshot().entries.find((entry) => entry.id === id));
   const fields = useDrinkFields(saved);
   const moment = useEntryMoment(saved);
+  const confirmReceipt = useReceiptToast();
   const [saveAsPreset, setSaveAsPreset] = useState(false);
 
   const validDrink = moment.dateError || moment.timeError ? null : fields.drink;
   const save = async (drink: Drink): Promise<void> => {
     const receipt = await saveEntry(store, { id, drink, when: moment.when, saveAsPreset });
-    confirmReceipt(store, receipt, saved ? 'saved' : 'logged');
+    confirmReceipt(receipt, saved ? 'saved' : 'logged');
   };
 
   return (

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
-import { Pair } from '@/components/ui/Field';
+import { Pair } from '@/components/ui/Pair';
 import { Message } from '@/components/ui/Message';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { SummaryFigures } from '@/components/ui/SummaryFigures';

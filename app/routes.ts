@@ -1,7 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type Routes = {
-  Today: undefined;
+  /** `returnedAt` is the end of the last long absence. */
+  Today: { returnedAt: number } | undefined;
   /** Without an id, a form makes a new record. */
   EntryEdit: { entryId?: string };
   Calendar: undefined;

@@ -38,7 +38,7 @@ export function AppStack(): ReactNode {
   useClockWatch(() => {
     const open = navigation.getCurrentRoute()?.name;
     if (open === 'EntryEdit' || open === 'PresetEdit') return;
-    if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
+    navigation.dispatch(StackActions.popTo('Today', { returnedAt: store.clock().epochMs }));
     selectToday(store).catch(reportError);
   });
 

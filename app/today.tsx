@@ -16,7 +16,7 @@ import { dismissToast } from '@/utils/toast';
 
 import type { RouteProps } from './routes';
 
-export function TodayPage({ navigation }: RouteProps<'Today'>): ReactNode {
+export function TodayPage({ navigation, route }: RouteProps<'Today'>): ReactNode {
   const { error, log, step, returnToToday, mark, unmark } = useTodayActions();
 
   useEffect(() => {
@@ -29,6 +29,7 @@ export function TodayPage({ navigation }: RouteProps<'Today'>): ReactNode {
   return (
     <Page error={error}>
       <EntryList
+        returnedAt={route.params?.returnedAt}
         header={
           <View style={styles.sections}>
             <View style={styles.top}>

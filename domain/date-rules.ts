@@ -4,13 +4,6 @@ export const MAX_RANGE_DAYS = 3660;
 
 export type DateProblem = 'incomplete' | 'future' | 'endBeforeStart' | 'rangeTooLong';
 
-/** An action that the log's rules forbid. Nothing was written. */
-export class Refusal extends Error {
-  constructor(readonly reason: DateProblem | 'dayHasEntries' | 'gone') {
-    super(reason);
-  }
-}
-
 /** Travel can leave an entry dated after today. It may stay there, but nothing may go there. */
 export function recordDateProblem(
   date: CalendarDate,

@@ -59,6 +59,24 @@ test('dragging a preset reorders the grid for good', async ({ app }) => {
   await expect(app.id('preset-tile').first()).toContainText('Highball');
 });
 
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('the preset list scrolls to its end', async ({ app, page, context }) => {
+    await app.start();
+    await app.press('Presets');
+    await expect(app.button('Restore defaults')).not.toBeInViewport();
+    await app.id('preset-row').first().waitFor();
+    const devTools = await context.newCDPSession(page);
+    const touch = (type, touchPoints) =>
+      devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await touch('touchStart', [{ x: 150, y: 500 }]);
+    for (let y = 480; y >= 200; y -= 20) await touch('touchMove', [{ x: 150, y }]);
+    await touch('touchEnd', []);
+    await expect(app.button('Restore defaults')).toBeInViewport();
+  });
+});
+
 test('a test purchase is remembered, also while the store is unreachable', async ({ app }) => {
   await app.start('/?store=pending');
   await app.press('Settings');

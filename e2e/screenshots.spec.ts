@@ -12,13 +12,18 @@ const LOOKS = [
 for (const { name, width, height, colorScheme, log, scale } of LOOKS) {
   test.describe(name, () => {
     test.use({ viewport: { width, height }, colorScheme, deviceScaleFactor: 2 });
-    test('pictures of every screen', async ({ app, page }) => {
+    test('pictures of every screen', async ({ app, page, context }) => {
       await setTextScale(page, scale);
       await app.startWith(log);
       await tour(app, async (screen) => {
         await page.evaluate(() => document.fonts.ready);
         await page.screenshot({ path: `build/screenshots/${name}/${screen}.png` });
       });
+
+      const secondTab = await context.newPage();
+      await secondTab.goto('/');
+      await secondTab.getByRole('alert').waitFor();
+      await secondTab.screenshot({ path: `build/screenshots/${name}/failure.png` });
     });
   });
 }

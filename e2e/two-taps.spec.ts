@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { drinkOn } from '@/testing/log-file';
 
 import { test, TODAY } from './support/app';
+import { EXTREME_LOG } from './support/tour';
 
 const tileBoxes = async (app) =>
   Promise.all(
@@ -45,6 +46,29 @@ for (const [width, height] of [
     await expectStill('4240.0 g');
   });
 }
+
+test('scrolled to the end of a long grid, the tiles still never move', async ({ app, page }) => {
+  await app.startWith({ presets: EXTREME_LOG.presets });
+  const tile = app.id('preset-tile').last();
+  const scrollToEnd = async () => {
+    await page.mouse.move(180, 300);
+    await page.mouse.wheel(0, 10_000);
+    await page.waitForTimeout(500);
+    return tile.boundingBox();
+  };
+
+  const beforeTap = await scrollToEnd();
+  await tile.click();
+  await expect(app.id('entry-row')).toHaveCount(1);
+  expect(await tile.boundingBox()).toEqual(beforeTap);
+
+  await tile.click();
+  await expect(app.id('entry-row')).toHaveCount(2);
+  const beforeUndo = await scrollToEnd();
+  await app.press('Undo');
+  await expect(app.id('entry-row')).toHaveCount(1);
+  expect(await tile.boundingBox()).toEqual(beforeUndo);
+});
 
 test('50 taps with no pause give 50 entries', async ({ app }) => {
   await app.start();
@@ -92,6 +116,22 @@ test('left open across midnight, a tap logs to the new date', async ({ app, page
   await app.tile('Sake').click();
   await expect(app.id('entry-row')).toHaveText([/21\.6 g.*00:3\d/]);
   await expect(app.id('week-total')).toHaveText('35.6 g');
+});
+
+test('after 10 minutes away, the grid is back in view', async ({ app, page }) => {
+  const setVisibility = (value) =>
+    page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  await app.startWith({ entries: Array(30).fill(drinkOn(TODAY)) });
+  await app.id('entry-row').nth(15).scrollIntoViewIfNeeded();
+  await expect(app.button('Custom')).not.toBeInViewport();
+
+  await setVisibility('hidden');
+  await page.clock.fastForward('10:00');
+  await setVisibility('visible');
+  await expect(app.id('preset-tile').first()).toBeInViewport();
 });
 
 test.describe('travel', () => {

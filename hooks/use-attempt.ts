@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { Refusal } from '@/domain/date-rules';
+import { Refusal } from '@/domain/refusal';
 import { text } from '@/locales/en';
 import { isStorageFull, StorageFailure } from '@/services/database/storage-failure';
 import { reportError } from '@/utils/report-error';
 import { dismissToast } from '@/utils/toast';
 
 /** Runs an action and resolves to whether it worked. It never rejects. */
-export type Attempt = (action: () => Promise<unknown>, failureText?: string) => Promise<boolean>;
+type Attempt = (action: () => Promise<unknown>, failureText?: string) => Promise<boolean>;
 
 function explain(error: unknown, failureText: string | undefined): string {
   if (error instanceof Refusal) return text.problems.refusal[error.reason];

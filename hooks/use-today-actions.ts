@@ -5,8 +5,8 @@ import { selectToday, stepDay } from '@/stores/day-selection';
 import { logPreset, markAlcoholFree, removeMark, undoLog } from '@/stores/entry-actions';
 import { confirmByTouch } from '@/utils/haptics';
 
-import { confirmReceipt } from './receipt-toast';
 import { useAttempt } from './use-attempt';
+import { useReceiptToast } from './use-receipt-toast';
 
 interface TodayActions {
   error: string | null;
@@ -20,11 +20,12 @@ interface TodayActions {
 export function useTodayActions(): TodayActions {
   const { store } = useServices();
   const { attempt, error } = useAttempt();
+  const confirmReceipt = useReceiptToast();
 
   const log = (preset: Preset): void =>
     void attempt(async () => {
       const receipt = await logPreset(store, preset);
-      confirmReceipt(store, receipt, 'logged', () => void attempt(() => undoLog(store, receipt)));
+      confirmReceipt(receipt, 'logged', () => void attempt(() => undoLog(store, receipt)));
     });
   const step = (days: 1 | -1): void =>
     void attempt(() => stepDay(store, days), text.problems.readFailed);

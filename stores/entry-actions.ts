@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
-import { recordDateProblem, Refusal } from '@/domain/date-rules';
+import { recordDateProblem } from '@/domain/date-rules';
 import type { CalendarDate, ClockTime } from '@/domain/dates';
 import { type Drink, isSameDrink, type Preset } from '@/domain/records';
+import { Refusal } from '@/domain/refusal';
 import type { Sql } from '@/services/database/connection';
 import { type DayMark, deleteMark, insertMark } from '@/services/database/days';
 import {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { Refusal } from '@/domain/date-rules';
+import { Refusal } from '@/domain/refusal';
 import { ALL_DATES } from '@/domain/dates';
 import { roundGrams } from '@/domain/grams';
 import { summarise } from '@/domain/summary';

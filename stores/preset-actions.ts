@@ -1,4 +1,4 @@
-import { Refusal } from '@/domain/date-rules';
+import { Refusal } from '@/domain/refusal';
 import type { Drink } from '@/domain/records';
 import {
   appendPreset,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DateTimeField } from '@/components/ui/DateTimeField';
-import { Pair } from '@/components/ui/Field';
+import { Pair } from '@/components/ui/Pair';
 import type { EntryMomentState } from '@/hooks/use-entry-moment';
 import { text } from '@/locales/en';
 

@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Pair } from '@/components/ui/Field';
+import { Pair } from '@/components/ui/Pair';
 import { TextField } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/metrics';
 import { paletteStyles } from '@/context/palette';

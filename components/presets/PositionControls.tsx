@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Pair } from '@/components/ui/Field';
+import { Pair } from '@/components/ui/Pair';
 import { Message } from '@/components/ui/Message';
 import { Section } from '@/components/ui/Section';
 import { useServices } from '@/context/services';

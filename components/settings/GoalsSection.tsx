@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Pair } from '@/components/ui/Field';
+import { Pair } from '@/components/ui/Pair';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/services';

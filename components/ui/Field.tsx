@@ -3,7 +3,6 @@ import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import { BUTTON_HEIGHT, RADIUS, SPACE } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
-import { usePageMetrics } from '@/hooks/use-page-metrics';
 
 import { AppText } from './AppText';
 import { Message } from './Message';
@@ -28,17 +27,6 @@ export function Field({ label, error, children }: FieldProps): ReactNode {
   );
 }
 
-/** Two things side by side, or stacked when text is large. */
-export function Pair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
-  const { cramped } = usePageMetrics();
-  return (
-    <View style={[styles.pair, !cramped && styles.sideBySide]}>
-      <View style={!cramped && styles.half}>{children[0]}</View>
-      <View style={!cramped && styles.half}>{children[1]}</View>
-    </View>
-  );
-}
-
 export function inputBox({ page, hairline, ink }: Palette): TextStyle {
   return {
     minHeight: BUTTON_HEIGHT,
@@ -53,7 +41,4 @@ export function inputBox({ page, hairline, ink }: Palette): TextStyle {
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
-  pair: { gap: SPACE.md },
-  sideBySide: { flexDirection: 'row' },
-  half: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { text } from '@/locales/en';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Pair } from './Field';
+import { Pair } from './Pair';
 
 interface SummaryFiguresProps {
   period: 'month' | 'range';

@@ -38,7 +38,7 @@ export const EXTREME_LOG = {
   settings: { dailyGoalG: 20, weeklyGoalG: 100 },
 };
 
-/** Walks every screen and dialog of a log that has an entry today, calling `look` at each. */
+/** Walks every screen and dialog of a log with an entry today and a mark three days ago, calling `look` at each. */
 export async function tour(app, look) {
   const stop = async (name, landmark) => {
     await expect(landmark).toBeVisible();
@@ -61,12 +61,21 @@ export async function tour(app, look) {
   await app.press('Previous day');
   await stop('today-past', app.text('Back to today'));
 
+  await app.press('Previous day');
+  await app.press('Previous day');
+  await stop('today-marked', app.button('Remove mark'));
+  await app.press('Remove mark');
+  await stop('today-blank', app.button('Mark alcohol-free'));
+  await app.press('Mark alcohol-free');
+
   await app.press('Calendar');
   await stop('calendar', app.id('month-total'));
   await app.press('Back');
 
   await app.press('Presets');
   await stop('presets', app.id('preset-row').first());
+  await app.drag(app.id('preset-row').first(), -120, 0);
+  await stop('presets-swiped', app.button('Delete'));
   await app.id('preset-row').nth(1).click();
   await stop('preset-edit', app.id('field-ml'));
   await app.press('Back');

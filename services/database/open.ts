@@ -7,7 +7,7 @@ import { pendingMigrations } from './migrations';
 import { appendShippedPresets } from './presets';
 import { claimSeeding } from './settings';
 
-export const DATABASE_NAME = 'alcohol-log.db';
+const DATABASE_NAME = 'alcohol-log.db';
 
 /** Opens the log. Migrating and seeding are one transaction, so neither can be left half done. */
 export async function openConnection(): Promise<Connection> {
