@@ -35,6 +35,8 @@ export function typeStyle(variant: TextVariant): TextStyle {
     fontWeight: weight,
     letterSpacing: tracking,
     fontVariant: ['tabular-nums'],
+    // A browser would widen a row to fit a long word, where a phone breaks the word.
+    minWidth: 0,
   };
 }
 

@@ -10,6 +10,7 @@ export const ORDINARY_LOG = {
     drinkOn('2027-01-01', 500, 5),
     drinkOn('2027-01-01', 180, 15, 'Sake (one gō)'),
     drinkOn('2027-01-02', 120, 12, 'Wine glass'),
+    drinkOn('2027-01-04', 120, 12, 'Wine glass', '12:00'),
     drinkOn('2027-01-05', 350, 7, 'Highball'),
     drinkOn(TODAY, 180, 15, 'Sake (one gō)', '19:40'),
   ],
@@ -22,7 +23,7 @@ const LONG_LABEL = 'Westmalle Trappist Tripel, winter bottle';
 /** 25 presets, 40-character labels and four-digit totals. */
 export const EXTREME_LOG = {
   entries: [
-    drinkOn('2027-01-04', 4999.5, 99.5, 'W'.repeat(40)),
+    drinkOn('2027-01-04', 4999.5, 99.5, 'W'.repeat(40), '12:00'),
     drinkOn('2027-01-05', 4999.5, 40, LONG_LABEL),
     drinkOn(TODAY, 4999.5, 99.5, LONG_LABEL),
   ],
@@ -38,7 +39,7 @@ export const EXTREME_LOG = {
   settings: { dailyGoalG: 20, weeklyGoalG: 100 },
 };
 
-/** Walks every screen and dialog of a log with an entry today and a mark three days ago, calling `look` at each. */
+/** Walks every screen and dialog of either log above, calling `look` at each. */
 export async function tour(app, look) {
   const stop = async (name, landmark) => {
     await expect(landmark).toBeVisible();
@@ -62,7 +63,11 @@ export async function tour(app, look) {
   await stop('today-past', app.text('Back to today'));
 
   await app.press('Previous day');
+  await expect(app.id('selected-date')).toHaveText('Mon 4 Jan');
+  await app.page.mouse.wheel(0, 10_000);
+  await stop('today-earlier', app.id('entry-row').filter({ hasText: '12:00' }));
   await app.press('Previous day');
+  await expect(app.id('entry-row')).toHaveCount(0);
   await stop('today-marked', app.button('Remove mark'));
   await app.press('Remove mark');
   await stop('today-blank', app.button('Mark alcohol-free'));
